@@ -1,0 +1,32 @@
+/** Truncates by code point, because the native UTF-8 encoder throws on a lone surrogate. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return Array.from(text.slice(0, maxLength * 2))
+    .slice(0, maxLength)
+    .join('');
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Formats a count with its English noun: "1 day", "2 days". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins English list entries: "7, 3 and 1". */
+export function formatList(entries: readonly (string | number)[]): string {
+  if (entries.length < 2) return entries.join('');
+  return `${entries.slice(0, -1).join(', ')} and ${entries.at(-1)}`;
+}
+
+/** Orders by UTF-16 code unit, which is chronological for ISO dates and UTC timestamps. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
