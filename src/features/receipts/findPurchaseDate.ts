@@ -1,0 +1,31 @@
+import type { CalendarDate } from '@/lib/calendarDate';
+
+import { classifyDates, type DateKind } from './classifyDates';
+import { findPrintedDates } from './findPrintedDates';
+import { normalizeReceiptText } from './normalizeReceiptText';
+
+const KINDS_BY_PREFERENCE: readonly DateKind[] = ['timestamp', 'plain', 'uncertain'];
+
+const MISREAD_ZERO = /(?<=\d)o(?![a-z])|(?<![a-z])o(?=\d)/g;
+const MISREAD_ONE = /(?<=\d)[il](?![a-z])|(?<![a-z])[il](?=\d)/g;
+
+function repairDigits(text: string): string {
+  return text.replace(MISREAD_ZERO, '0').replace(MISREAD_ONE, '1');
+}
+
+/** Returns the most recent date of the most preferred kind that is not after `today`. */
+export function findPurchaseDate(
+  rawText: string,
+  today: CalendarDate,
+  region: string,
+): CalendarDate | null {
+  const text = repairDigits(normalizeReceiptText(rawText));
+  const pastDates = classifyDates(text, findPrintedDates(text, region)).filter(
+    ({ date }) => date <= today,
+  );
+  for (const preferredKind of KINDS_BY_PREFERENCE) {
+    const dates = pastDates.filter(({ kind }) => kind === preferredKind).map(({ date }) => date);
+    if (dates.length > 0) return dates.reduce((latest, date) => (date > latest ? date : latest));
+  }
+  return null;
+}
