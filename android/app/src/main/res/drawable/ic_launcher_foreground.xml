@@ -1,0 +1,26 @@
+<!-- assets/brand/mark.svg, filling the 72 dp that a launcher mask leaves visible. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="72"
+    android:viewportHeight="72">
+    <group
+        android:translateX="12"
+        android:translateY="12">
+        <path
+            android:pathData="M12.4 19.3A12.5 12.5 0 1 1 12.4 28.7M11.4 12.2v7.6h7.6"
+            android:strokeColor="#7FD1AE"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="3.6" />
+        <path
+            android:pathData="M24 24.5l4.6-5"
+            android:strokeColor="#F4A62A"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="3.4" />
+        <path
+            android:fillColor="#F4A62A"
+            android:pathData="M21.3 24.5a2.7 2.7 0 1 0 5.4 0a2.7 2.7 0 1 0 -5.4 0z" />
+    </group>
+</vector>
