@@ -5,6 +5,7 @@ import {
   DATE_FIELD_LABEL,
   DEADLINE_LABEL,
   OTHER_SUBJECT,
+  OTHER_SUBJECT_HEADING,
   RANGE_CONNECTOR,
   TRAILING_DEADLINE_LABEL,
   TRAILING_PREPOSITION,
@@ -42,6 +43,7 @@ const TIME_LINE = new RegExp(String.raw`^(?:time|zeit|uhrzeit)?[: ]*${TIME_SOURC
 /** Deadlines print these times; purchases almost never do. */
 const END_OF_DAY_TIME = /11:59(?::\d\d)? ?p|23:59/;
 const WORD = /[a-z]{3}/;
+const WHITESPACE = /\s+/g;
 
 function hasAdjacentTime({ before, after }: DateContext): boolean {
   const [linePrefix = '', previousLine = ''] = before.split('\n').reverse();
@@ -58,31 +60,47 @@ function findHeading(before: string): string {
   return linesAbove.find((line) => WORD.test(line)) ?? '';
 }
 
+function isLabelHeading(heading: string): boolean {
+  return DEADLINE_LABEL.test(heading) || OTHER_SUBJECT_HEADING.test(heading);
+}
+
+/** Returns the text before a date, without the values that are no part of its label. */
+function getLabelText(before: string): string {
+  const text = before.replace(CARD_EXPIRY, 'card');
+  const lineStartIndex = text.lastIndexOf('\n') + 1;
+  return text.slice(0, lineStartIndex) + text.slice(lineStartIndex).replace(EVERY_TIME_OF_DAY, '');
+}
+
 function classifyByLabel(context: DateContext, hasNextDate: boolean): DateKind {
-  const before = context.before.replace(CARD_EXPIRY, 'card').replace(EVERY_TIME_OF_DAY, '');
-  const linePrefix = before.slice(before.lastIndexOf('\n') + 1);
-  const unwrappedBefore = before.replace(/\s+/g, ' ');
-  const hasTime = hasAdjacentTime(context);
+  const labelText = getLabelText(context.before);
+  const linePrefix = labelText.slice(labelText.lastIndexOf('\n') + 1);
+  const unwrappedLabel = labelText.replace(WHITESPACE, ' ');
+  const hasPurchaseLabel =
+    TRAILING_PURCHASE_LABEL.test(unwrappedLabel) || DATE_FIELD_LABEL.test(labelText);
 
-  if (DEADLINE_LABEL.test(linePrefix) || TRAILING_DEADLINE_LABEL.test(unwrappedBefore)) {
-    return 'excluded';
-  }
-  if (hasTime) return OTHER_SUBJECT.test(linePrefix) ? 'uncertain' : 'timestamp';
-  if (TRAILING_PURCHASE_LABEL.test(unwrappedBefore) || DATE_FIELD_LABEL.test(before)) {
-    return 'plain';
-  }
+  const hasDirectLabel =
+    DEADLINE_LABEL.test(linePrefix) ||
+    TRAILING_DEADLINE_LABEL.test(unwrappedLabel) ||
+    (OTHER_SUBJECT.test(linePrefix) && !hasPurchaseLabel);
+  if (hasDirectLabel) return 'excluded';
 
-  const heading = findHeading(before);
-  const [lineSuffix = ''] = context.after.split('\n');
+  // A time or a purchase label outweighs the weaker evidence below.
+  if (hasAdjacentTime(context)) return 'timestamp';
+  if (hasPurchaseLabel) return 'plain';
+
+  const heading = findHeading(labelText);
   const labelsNextDate = hasNextDate && TRAILING_DEADLINE_LABEL.test(context.after);
-  const isLabelled =
-    OTHER_SUBJECT.test(linePrefix) ||
-    TRAILING_PREPOSITION.test(unwrappedBefore) ||
-    TRAILING_RANGE_START.test(unwrappedBefore) ||
-    DEADLINE_LABEL.test(heading) ||
-    (DEADLINE_LABEL.test(lineSuffix) && !labelsNextDate);
-  if (isLabelled) return 'excluded';
-  return OTHER_SUBJECT.test(heading) ? 'uncertain' : 'plain';
+  const [lineSuffix = '', nextLine = ''] = labelsNextDate ? [] : context.after.split('\n');
+  const hasIndirectLabel =
+    TRAILING_PREPOSITION.test(unwrappedLabel) ||
+    TRAILING_RANGE_START.test(unwrappedLabel) ||
+    isLabelHeading(heading) ||
+    DEADLINE_LABEL.test(lineSuffix);
+  if (hasIndirectLabel) return 'excluded';
+
+  // In a tilted photo, a label can sort below the date on its row.
+  const mayHaveLabel = OTHER_SUBJECT.test(heading) || TRAILING_DEADLINE_LABEL.test(nextLine);
+  return mayHaveLabel ? 'uncertain' : 'plain';
 }
 
 function isRange(text: string, start?: PrintedDate, end?: PrintedDate): boolean {
@@ -111,7 +129,7 @@ export function classifyDates(
 
     const kind = classifyByLabel({ before, after }, contextEnd === nextDate?.startIndex);
     if (WORD.test(before) || kind === 'timestamp') {
-      isInExcludedTable = kind === 'excluded' && DEADLINE_LABEL.test(findHeading(before));
+      isInExcludedTable = kind === 'excluded' && isLabelHeading(findHeading(before));
     }
     const isInRange =
       isRange(text, previousDate, printedDate) || isRange(text, printedDate, nextDate);

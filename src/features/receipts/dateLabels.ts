@@ -29,22 +29,27 @@ export const TRAILING_DEADLINE_LABEL = new RegExp(
   `${DEADLINE_SOURCE}(?:\\W{1,3}(?:on|at|date|the|${WEEKDAY_SOURCE})){0,3}\\W{0,4}$`,
 );
 
+const OTHER_SUBJECT_SOURCE = joinAlternatives([
+  'return(?:s|ed|able)?|refunds?|exchanges?|policy|warranty|guarantee',
+  'coupons?|vouchers?|offers?|promo(?:tions?)?|sweepstakes|survey|redeem[a-z]*|rebates?',
+  'member(?:ship)? since|renew[a-z]*|birth(?:day)?|dob|born|as of|effective|starts|starting',
+  'deliver(?:y|ed)|shipped|ship date|arriv[a-z]+|between',
+  'umtausch[a-z]*|ruckgabe[a-z]*|gutschein[a-z]*|garantie|retours?|devolucion(?:es)?',
+]);
+
 /** Names a subject that has dates of its own, such as a coupon, a warranty or a delivery. */
-export const OTHER_SUBJECT = new RegExp(
-  joinAlternatives([
-    'return(?:s|ed|able)?|refunds?|exchanges?|policy|warranty|guarantee',
-    'coupons?|vouchers?|offers?|promo(?:tions?)?|sweepstakes|survey|redeem[a-z]*|rebates?',
-    'member(?:ship)? since|renew[a-z]*|birth(?:day)?|dob|born|as of|effective|starts|starting',
-    'deliver(?:y|ed)|shipped|ship date|arriv[a-z]+|between',
-    'umtausch[a-z]*|ruckgabe[a-z]*|gutschein[a-z]*|garantie|retours?|devolucion(?:es)?',
-  ]),
+export const OTHER_SUBJECT = new RegExp(OTHER_SUBJECT_SOURCE);
+
+/** A line that introduces such a subject, as opposed to a sentence about it: "return policy". */
+export const OTHER_SUBJECT_HEADING = new RegExp(
+  `^\\W*${OTHER_SUBJECT_SOURCE}(?: [a-z]+){0,2}\\W*$|${OTHER_SUBJECT_SOURCE}.*(?::|\\bon)$`,
 );
 
 /** A preposition that makes the next date a limit, even when the rest of its label is misread. */
 export const TRAILING_PREPOSITION =
   /(?<!(?:served|helped|sold|issued|paid|bill|ship|sold to) )\b(?:by|from|after|since|to|till)\W{0,3}$/;
 
-/** Names the next date as that of the purchase, whatever precedes it. */
+/** Names the next date as that of the purchase. */
 export const TRAILING_PURCHASE_LABEL = new RegExp(
   `${joinAlternatives([
     '(?:purchase|order|sale|transaction|invoice|receipt) date',

@@ -13,7 +13,7 @@ export interface PrintedDate {
 
 interface DateFormat {
   pattern: RegExp;
-  parse(match: RegExpMatchArray, region: string): CalendarDate | null;
+  parse(match: RegExpExecArray, region: string): CalendarDate | null;
 }
 
 const MIN_YEAR = 2000;
@@ -65,8 +65,8 @@ function toCalendarDate(yearText: string, month: number, day: number): CalendarD
 }
 
 /** Returns whether the numeric `match` has the form of a reference number, version or amount. */
-function isOtherNumber(match: RegExpMatchArray): boolean {
-  const { input = '', index = 0 } = match;
+function isOtherNumber(match: RegExpExecArray): boolean {
+  const { input, index } = match;
   const [text, firstField = '', separator = '', , secondSeparator = '', lastField = ''] = match;
   const hasFullYear = firstField.length === 4 || lastField.length === 4;
 
@@ -86,7 +86,7 @@ function isOtherNumber(match: RegExpMatchArray): boolean {
   return !hasFullYear && separator !== '/' && LETTER.test(previousCharacter);
 }
 
-function parseYearLastDate(match: RegExpMatchArray, region: string): CalendarDate | null {
+function parseYearLastDate(match: RegExpExecArray, region: string): CalendarDate | null {
   if (isOtherNumber(match)) return null;
   const [, first = '', , second = '', , last = ''] = match;
   const monthFirstDate = toCalendarDate(last, Number(first), Number(second));
@@ -122,15 +122,23 @@ const DATE_FORMATS: readonly DateFormat[] = [
   },
 ];
 
+function findDatesInFormat(text: string, format: DateFormat, region: string): PrintedDate[] {
+  const printedDates: PrintedDate[] = [];
+  const pattern = format.pattern;
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match !== null; match = pattern.exec(text)) {
+    const date = format.parse(match, region);
+    // A rejected match can hold the start of a date: "19- 18/01" in "reg 19- 18/01/2026".
+    if (date === null) pattern.lastIndex = match.index + 1;
+    else printedDates.push({ date, startIndex: match.index, endIndex: pattern.lastIndex });
+  }
+  return printedDates;
+}
+
 /** Returns the dates from 2000 to 2099 in normalized `text`, in order and without overlaps. */
 export function findPrintedDates(text: string, region: string): PrintedDate[] {
-  const matches = DATE_FORMATS.flatMap(({ pattern, parse }) =>
-    Array.from(text.matchAll(pattern)).flatMap((match) => {
-      const date = parse(match, region);
-      const endIndex = match.index + match[0].length;
-      return date === null ? [] : [{ date, startIndex: match.index, endIndex }];
-    }),
-  ).sort((first, second) => first.startIndex - second.startIndex);
+  const matches = DATE_FORMATS.flatMap((format) => findDatesInFormat(text, format, region));
+  matches.sort((first, second) => first.startIndex - second.startIndex);
 
   const printedDates: PrintedDate[] = [];
   for (const match of matches) {

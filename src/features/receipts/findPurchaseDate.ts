@@ -8,9 +8,14 @@ const KINDS_BY_PREFERENCE: readonly DateKind[] = ['timestamp', 'plain', 'uncerta
 
 const MISREAD_ZERO = /(?<=\d)o(?![a-z])|(?<![a-z])o(?=\d)/g;
 const MISREAD_ONE = /(?<=\d)[il](?![a-z])|(?<![a-z])[il](?=\d)/g;
+/** No day or month starts with 6, 8 or 9, which is how a slashed zero reads: "97/22/2026". */
+const MISREAD_SLASHED_ZERO = /(?<![\d/])[689](?=\d\/\d\d\/20\d\d)|(?<=\d\d\/)[689](?=\d\/20\d\d)/g;
 
 function repairDigits(text: string): string {
-  return text.replace(MISREAD_ZERO, '0').replace(MISREAD_ONE, '1');
+  return text
+    .replace(MISREAD_ZERO, '0')
+    .replace(MISREAD_ONE, '1')
+    .replace(MISREAD_SLASHED_ZERO, '0');
 }
 
 /** Returns the most recent date of the most preferred kind that is not after `today`. */

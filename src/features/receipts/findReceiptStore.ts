@@ -1,5 +1,6 @@
 import type { StorePreset } from '@/services/storePreset';
 
+import { findMisreadKey } from './findMisreadKey';
 import { normalizeReceiptText } from './normalizeReceiptText';
 import { getStoreNameIndex, splitNameWords, type StoreNameIndex } from './storeNameIndex';
 
@@ -75,6 +76,30 @@ function isStoreMention(key: string, line: ReceiptLine): boolean {
   return true;
 }
 
+function findExactKey(lines: readonly ReceiptLine[], index: StoreNameIndex): string | undefined {
+  for (const [lineIndex, line] of lines.entries()) {
+    if (line.isItem) continue;
+    // A name can continue on the next line.
+    const words = [...line.words, ...(lines[lineIndex + 1]?.words ?? [])];
+    const key = line.words
+      .flatMap((_, wordIndex) => matchKeys(words, wordIndex, index))
+      .find((matchedKey) => isStoreMention(matchedKey, line));
+    if (key !== undefined) return key;
+  }
+  return undefined;
+}
+
+function findMisreadHeaderKey(
+  lines: readonly ReceiptLine[],
+  index: StoreNameIndex,
+): string | undefined {
+  const keys = [...index.presetsByKey.keys()].filter((key) => !ORDINARY_WORD_KEYS.has(key));
+  return lines
+    .filter((line) => line.isHeader && !line.isItem)
+    .map((line) => findMisreadKey(line.words, keys))
+    .find((key) => key !== undefined);
+}
+
 /** Returns the first store that a line names; of one chain's presets, the one for `region`. */
 export function findReceiptStore(
   rawText: string,
@@ -83,17 +108,8 @@ export function findReceiptStore(
 ): StorePreset | null {
   const index = getStoreNameIndex(presets);
   const lines = parseLines(rawText);
-
-  for (const [lineIndex, line] of lines.entries()) {
-    if (line.isItem) continue;
-    // A name can continue on the next line.
-    const words = [...line.words, ...(lines[lineIndex + 1]?.words ?? [])];
-    const key = line.words
-      .flatMap((_, wordIndex) => matchKeys(words, wordIndex, index))
-      .find((matchedKey) => isStoreMention(matchedKey, line));
-    if (key === undefined) continue;
-    const matches = index.presetsByKey.get(key) ?? [];
-    return matches.find((preset) => preset.countries?.includes(region)) ?? matches[0] ?? null;
-  }
-  return null;
+  const key = findExactKey(lines, index) ?? findMisreadHeaderKey(lines, index);
+  if (key === undefined) return null;
+  const matches = index.presetsByKey.get(key) ?? [];
+  return matches.find((preset) => preset.countries?.includes(region)) ?? matches[0] ?? null;
 }
