@@ -1,38 +1,54 @@
-import { code as findCurrency } from 'currency-codes';
-import { Parser } from 'htmlparser2';
-
-import { MAX_PRICE } from '@/lib/money';
-
-import { normalizeTitle } from './normalizeTitle';
-import { parseRequestableUrl } from './parseRequestableUrl';
+import { isFailurePage, isProductPage } from './classifyPage';
+import { createPage } from './page';
+import { readAmazon } from './readers/readAmazon';
+import type { Reader } from './readers/reading';
+import { readJsonLd } from './readers/readJsonLd';
+import { readMetaTags } from './readers/readMetaTags';
+import { readMicrodata } from './readers/readMicrodata';
+import { readShopifyVariant } from './readers/readShopifyVariant';
+import {
+  readVisibleImageUrls,
+  readVisibleOffer,
+  readVisibleTitle,
+} from './readers/readVisibleContent';
+import { readWooCommerceVariation } from './readers/readWooCommerceVariation';
+import { selectImageUrl } from './selectImageUrl';
+import { selectOffer } from './selectOffer';
+import { selectTitle } from './selectTitle';
 
 export interface ProductDetails {
   title: string | null;
   price: number | null;
+  /** An ISO 4217 code; null without a price. */
   currency: string | null;
   imageUrl: string | null;
 }
 
-const MAX_HEAD_LENGTH = 100_000;
+/** In order of precedence. The visible content fills only the fields that these leave empty. */
+const READERS: readonly Reader[] = [
+  readMetaTags,
+  readJsonLd,
+  readMicrodata,
+  readAmazon,
+  readShopifyVariant,
+  readWooCommerceVariation,
+];
 
-/** Reads the Open Graph tags of `html`. Returns null for a page that shows no product. */
+/** Reads the product that `html` shows. Returns null for a page that shows none. */
 export function extractProduct(html: string, pageUrl: string): ProductDetails | null {
-  const tags = new Map<string, string>();
-  new Parser({
-    onopentag(name, { property, content }) {
-      if (name === 'meta' && property && content) tags.set(property, content);
-    },
-  }).end(html.slice(0, MAX_HEAD_LENGTH));
+  const page = createPage(html, pageUrl);
+  const readings = READERS.flatMap((read) => read(page) ?? []);
+  if (!isProductPage(page, readings)) return null;
 
-  const title = normalizeTitle(tags.get('og:title') ?? '');
-  if (title === null) return null;
-  const amount = Number(tags.get('product:price:amount'));
-  const price = amount > 0 && amount <= MAX_PRICE ? amount : null;
-  const image = tags.get('og:image');
-  return {
-    title,
-    price,
-    currency: findCurrency(tags.get('product:price:currency') ?? '')?.code ?? null,
-    imageUrl: image ? (parseRequestableUrl(image, pageUrl)?.href ?? null) : null,
-  };
+  const declaredOffer = selectOffer(readings, page);
+  if (!declaredOffer && isFailurePage(page)) return null;
+  const offer = declaredOffer ?? readVisibleOffer(page);
+  const title = selectTitle(readings, page) ?? readVisibleTitle(page);
+  if (!title && !offer) return null;
+
+  const declaredImageUrls = readings.flatMap(({ imageUrls }) => imageUrls ?? []);
+  const imageUrl =
+    selectImageUrl(declaredImageUrls, page, title) ??
+    selectImageUrl(readVisibleImageUrls(page, title), page, title);
+  return { title, price: offer?.price ?? null, currency: offer?.currency ?? null, imageUrl };
 }

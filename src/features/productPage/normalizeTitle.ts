@@ -8,7 +8,7 @@ const INVALID_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\ufffd]/gu;
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Returns `text` as one storable line, or null when it has no letter or digit. */
-export function normalizeTitle(text: string): string | null {
+export function normalizeTitle(text: string, maxLength: number = MAX_TITLE_LENGTH): string | null {
   const line = collapseWhitespace(
     text
       .trim()
@@ -16,5 +16,5 @@ export function normalizeTitle(text: string): string | null {
       .replace(INVALID_CHARACTER_PATTERN, ' ')
       .replace(INVISIBLE_CHARACTER_PATTERN, ''),
   );
-  return /[\p{L}\p{N}]/u.test(line) ? truncateText(line, MAX_TITLE_LENGTH).trim() : null;
+  return /[\p{L}\p{N}]/u.test(line) ? truncateText(line, maxLength).trim() : null;
 }

@@ -1,0 +1,81 @@
+import { findTagIndexes, findTags } from '../html/findTags';
+import { type HtmlElement, parseElement } from '../html/parseFragment';
+import { getPageSimilarity, type Page } from '../page';
+import { type Offer, parseOffer } from '../price/offer';
+import type { Reading } from './reading';
+
+const MAX_SCOPE_COUNT = 20;
+const MAX_PROPERTY_COUNT = 6;
+const MAX_PROPERTY_LENGTH = 2_000;
+const MIN_NAME_SIMILARITY = 0.5;
+const PRODUCT_TYPE_PATTERN = /\.org\/(?:Product|ProductGroup|IndividualProduct|Book)\/?$/i;
+
+/** Returns the markup from each Product scope up to the next one, with its start index. */
+function splitProductScopes(markup: string): { index: number; markup: string }[] {
+  const markers = ['.org/Product', '.org/product', '.org/IndividualProduct', '.org/Book'];
+  const indexes = findTags(markup, markers, MAX_SCOPE_COUNT)
+    .filter(({ attributes }) => PRODUCT_TYPE_PATTERN.test(attributes.itemtype?.trim() ?? ''))
+    // A review names its product in a nested scope.
+    .filter(({ attributes }) => attributes.itemprop !== 'itemReviewed')
+    .map(({ index }) => index);
+  return indexes.map((index, position) => ({
+    index,
+    markup: markup.slice(index, indexes[position + 1]),
+  }));
+}
+
+function findProperties(markup: string, name: string): HtmlElement[] {
+  // The markers omit "itemp", because React renders the attribute as "itemProp".
+  const markers = [`rop="${name}"`, `rop='${name}'`, `rop=${name}`];
+  return findTagIndexes(markup, markers, MAX_PROPERTY_COUNT)
+    .flatMap((index) => parseElement(markup, index, MAX_PROPERTY_LENGTH) ?? [])
+    .filter(({ attributes }) => attributes.itemprop === name);
+}
+
+function getValue({ attributes, text }: HtmlElement): string {
+  return attributes.content || attributes.src || attributes.href || text;
+}
+
+function readOffers(markup: string, page: Page): Offer[] {
+  const prices = findProperties(markup, 'price');
+  const [currency] = findProperties(markup, 'priceCurrency').map(getValue);
+  return (prices.length > 0 ? prices : findProperties(markup, 'lowPrice')).flatMap((element) => {
+    const offer = parseOffer(getValue(element), currency, page.market);
+    if (!offer) return [];
+    const displayedCurrency = parseOffer(element.text, null, page.market)?.currency ?? null;
+    return [{ price: offer.price, currency: offer.currency ?? displayedCurrency }];
+  });
+}
+
+function findProductName(markup: string, page: Page): { name: string; similarity: number } | null {
+  const names = findProperties(markup, 'name')
+    .map(getValue)
+    .map((name) => ({ name, similarity: getPageSimilarity(page, name) }));
+  return names.sort((first, second) => second.similarity - first.similarity)[0] ?? null;
+}
+
+/** Reads schema.org microdata from the Product scope whose name matches the page. */
+export function readMicrodata(page: Page): Reading | null {
+  const scopes = splitProductScopes(page.markup);
+  if (scopes.length === 0) {
+    // Some shops mark up only the price, which is unambiguous when there is one.
+    const offers = page.markup.includes('rop="price"') ? readOffers(page.markup, page) : [];
+    return new Set(offers.map(({ price }) => price)).size === 1 ? { offers } : null;
+  }
+
+  const headingScope = scopes.filter(({ index }) => index <= (page.heading?.index ?? -1)).at(-1);
+  const hasTitle = page.heading !== null || page.documentTitle !== '';
+  for (const { markup } of new Set(headingScope ? [headingScope, ...scopes] : scopes)) {
+    const match = findProductName(markup, page);
+    const isPageProduct =
+      match && hasTitle ? match.similarity >= MIN_NAME_SIMILARITY : scopes.length === 1;
+    if (!isPageProduct) continue;
+    return {
+      title: match?.name,
+      offers: readOffers(markup, page),
+      imageUrls: findProperties(markup, 'image').map(getValue),
+      declaresProduct: true,
+    };
+  }
+  return null;
+}

@@ -1,0 +1,34 @@
+import { findTagIndexes, parseAttributes } from '../html/findTags';
+import { isJsonObject, type JsonObject, parseJson } from '../json';
+import type { Page } from '../page';
+import { parseOffer } from '../price/offer';
+import type { Reading } from './reading';
+
+const MAX_FORM_TAG_LENGTH = 100_000;
+
+/** An empty attribute value in a variation stands for any value. */
+function hasAttribute({ attributes }: JsonObject, [name, value]: [string, string]): boolean {
+  return isJsonObject(attributes) && (attributes[name] === value || attributes[name] === '');
+}
+
+/**
+ * Reads the variation that `?attribute_size=` selects from WooCommerce's cart form. Its structured
+ * data holds only the price range.
+ */
+export function readWooCommerceVariation(page: Page): Reading | null {
+  const selections = [...(page.url?.searchParams ?? [])].filter(([name]) =>
+    name.startsWith('attribute_'),
+  );
+  if (selections.length === 0) return null;
+  const [formIndex] = findTagIndexes(page.markup, ['data-product_variations='], 1);
+  if (formIndex === undefined) return null;
+
+  const attributes = parseAttributes(page.markup, formIndex, MAX_FORM_TAG_LENGTH);
+  const variations = parseJson(attributes['data-product_variations'] ?? '');
+  if (!Array.isArray(variations)) return null;
+  const offers = variations
+    .filter(isJsonObject)
+    .filter((variation) => selections.every((selection) => hasAttribute(variation, selection)))
+    .flatMap((variation) => parseOffer(variation.display_price, null, page.market) ?? []);
+  return { offers, isLinkedVariant: true, declaresProduct: true };
+}

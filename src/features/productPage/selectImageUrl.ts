@@ -1,0 +1,51 @@
+import { findTags } from './html/findTags';
+import type { Page } from './page';
+import { parseRequestableUrl } from './parseRequestableUrl';
+
+const MAX_CANDIDATE_COUNT = 20;
+const NON_PRODUCT_WORD_PATTERN =
+  /\b(?:logos?|sprites?|favicon|icons?|pixel|beacon|spacer|blank|transparent|placeholder|loading|1x1|no-?image|og-default|default-(?:og|share|image)|social-?share)\b/g;
+/** The app's image component cannot draw SVG or ICO, and GIFs on shop pages are trackers. */
+const UNSUPPORTED_PATH_PATTERN = /\.(?:svg|ico|gif)$|^\/(?:tr\/?)?$/;
+
+function toHyphenatedWords(text: string): string {
+  return text
+    .replace(/([a-z])([A-Z])/g, '$1-$2')
+    .replace(/_|%20/g, '-')
+    .toLowerCase();
+}
+
+/** A word that the title also has ("Pixel 9", "Logo Tee") describes the product. */
+function isProductImage(pathname: string, title: string): boolean {
+  const path = toHyphenatedWords(pathname);
+  const directory = path.slice(0, path.lastIndexOf('/') + 1);
+  const fileName = path.slice(directory.length);
+  const words = [
+    ...(fileName.match(NON_PRODUCT_WORD_PATTERN) ?? []),
+    ...(directory.match(/\b(?:logos?|sprites?|icons|placeholder)(?=\/)/g) ?? []),
+  ];
+  return (
+    !UNSUPPORTED_PATH_PATTERN.test(path) &&
+    words.every((word) => title.toLowerCase().includes(word))
+  );
+}
+
+function getBaseUrl(page: Page): string | undefined {
+  const href = findTags(page.markup, ['<base '], 1)[0]?.attributes.href ?? '';
+  return parseRequestableUrl(href, page.url?.href)?.href;
+}
+
+/** Returns the first requestable image that is not a logo, a sprite or a tracking pixel. */
+export function selectImageUrl(
+  candidates: readonly string[],
+  page: Page,
+  title: string | null,
+): string | null {
+  const baseUrl = getBaseUrl(page);
+  for (const candidate of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
+    const text = candidate.trim().replace(/&amp;/g, '&');
+    const url = text === '' ? null : parseRequestableUrl(text, baseUrl);
+    if (url && url.href !== baseUrl && isProductImage(url.pathname, title ?? '')) return url.href;
+  }
+  return null;
+}
