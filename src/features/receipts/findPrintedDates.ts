@@ -23,8 +23,8 @@ const MONTH_FIRST_REGIONS = new Set(['US', 'PR', 'GU', 'VI', 'PH', 'CA', 'CN', '
 
 const JOINED_TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 const FIELD_END = String.raw`(?:(?!\d)|(?=\d?\d:\d\d))`;
-// In order: two digits joined to a time, four digits, two digits that start no time or price.
-const YEAR = String.raw`(\d\d(?=${JOINED_TIME})|20\d\d${FIELD_END}|\d\d(?!\d|[:.,]\d))`;
+// In order: two digits joined to a time, four digits, two digits that start no longer number.
+const YEAR = String.raw`(\d\d(?=${JOINED_TIME})|20\d\d${FIELD_END}|\d\d(?![:.,'’]?\d))`;
 const SEPARATOR = ' ?([-/.,]) ?';
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er)?`;
 const MONTH_NAME = `(${MONTH_NAME_SOURCE})`;

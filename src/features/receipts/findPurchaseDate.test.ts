@@ -29,6 +29,7 @@ describe('date formats', () => {
   it.each([
     ['spaces after separators', '11. 09. 2026'],
     ['a comma for a period', '11.09,2026'],
+    ['a lost period', '11 09.2026 14:17'],
     ['a zero in the month name', '9N0V2026'],
     ['letters for digits', '1l/O9/2O26'],
     ['a slashed zero read as 8', '11/89/2026'],
@@ -51,6 +52,7 @@ describe('date formats', () => {
     '555-10-2026',
     '2 1.12 20.00',
     'Dec 5 10:30',
+    "11/09/20'6",
     '02/30/2026',
     '12/31/1999',
   ])('finds no date in %j', (text) => {
