@@ -1,5 +1,5 @@
 import { getMetaContent, type Page } from './page';
-import type { Reading } from './readers/reading';
+import { findPricesNearHeading } from './price/findPricesNearHeading';
 
 const MAX_TITLE_LENGTH = 300;
 /** Each phrase is a whole part of a title, so that "Access Denied T-Shirt" is a product. */
@@ -45,6 +45,8 @@ const FAILURE_TITLE_PATTERN = new RegExp(
 );
 const PRODUCT_PATH_PATTERN =
   /\/(?:p|pd|pdp|dp|ip|itm|items?|listing|prd|products?|produ[ck]to?|produit|goods)[/.]./i;
+const LISTING_PATH_PATTERN =
+  /\/(?:collections?|(?:product-)?categor(?:y|ies)|c|search|browse|blogs?|news|cart)(?:\/|$)/i;
 const CART_BUTTON_PATTERN =
   /add[-_ ]?to[-_ ]?(?:cart|bag|basket|trolley)|buy[-_ ]?now|in den warenkorb|ajouter au panier|(?:añadir|agregar) al? (?:carr|la cesta)|aggiungi al carrello|in winkelwagen/gi;
 const MAX_CART_BUTTON_DISTANCE = 40_000;
@@ -57,7 +59,7 @@ export function isFailurePage(page: Page): boolean {
 }
 
 /** A listing has a button for each of its products; a product page has one or repeats it. */
-function hasOneCartButton(page: Page): boolean {
+export function hasOneCartButton(page: Page): boolean {
   if (!page.heading) return false;
   const { index } = page.heading;
   const matches = page.markup
@@ -67,15 +69,23 @@ function hasOneCartButton(page: Page): boolean {
   return matches !== null && labelCount <= 2;
 }
 
-/** Tells a product page from a home, listing or article page. */
-export function isProductPage(page: Page, readings: readonly Reading[]): boolean {
-  if (readings.some(({ declaresProduct, offers }) => declaresProduct || offers?.length))
-    return true;
-  const path = page.url?.pathname ?? '';
-  if (path === '/' && page.url?.search === '') return false;
-  const isUntypedObject = page.metaTags.has('og:title') && !page.metaTags.has('og:type');
-  const hasProductName = page.heading !== null || page.metaTags.has('og:title');
-  return (
-    isUntypedObject || (hasProductName && PRODUCT_PATH_PATTERN.test(path)) || hasOneCartButton(page)
+/** A listing has a price container for each of its products. */
+function hasOnePriceContainer(page: Page): boolean {
+  const containers = new Set(
+    findPricesNearHeading(page).flatMap(({ container }) => container ?? []),
   );
+  return containers.size === 1;
+}
+
+/** Tells a product page that has no structured data from a home, listing or article page. */
+export function resemblesProductPage(page: Page): boolean {
+  const path = page.url?.pathname ?? '';
+  const hasOpenGraphTitle = page.metaTags.has('og:title');
+  if (PRODUCT_PATH_PATTERN.test(path)) return hasOpenGraphTitle || page.heading !== null;
+  if (LISTING_PATH_PATTERN.test(path)) return false;
+  if (hasOneCartButton(page)) return true;
+
+  const isHomePage = path === '/' && page.url?.search === '';
+  const isUntypedObject = hasOpenGraphTitle && !page.metaTags.has('og:type');
+  return !isHomePage && (isUntypedObject || hasOnePriceContainer(page));
 }

@@ -1,4 +1,4 @@
-import { isFailurePage, isProductPage } from './classifyPage';
+import { hasOneCartButton, isFailurePage, resemblesProductPage } from './classifyPage';
 import { createPage } from './page';
 import { readAmazon } from './readers/readAmazon';
 import type { Reader } from './readers/reading';
@@ -38,11 +38,13 @@ const READERS: readonly Reader[] = [
 export function extractProduct(html: string, pageUrl: string): ProductDetails | null {
   const page = createPage(html, pageUrl);
   const readings = READERS.flatMap((read) => read(page) ?? []);
-  if (!isProductPage(page, readings)) return null;
+  const isDeclaredProduct = readings.some(({ declaresProduct }) => declaresProduct);
+  if (!isDeclaredProduct && !resemblesProductPage(page)) return null;
 
   const declaredOffer = selectOffer(readings, page);
   if (!declaredOffer && isFailurePage(page)) return null;
-  const offer = declaredOffer ?? readVisibleOffer(page);
+  const offer =
+    declaredOffer ?? readVisibleOffer(page, isDeclaredProduct || hasOneCartButton(page));
   const title = selectTitle(readings, page) ?? readVisibleTitle(page);
   if (!title && !offer) return null;
 

@@ -9,8 +9,10 @@ const MAX_SCANNED_LENGTH = 20_000;
 const TOKEN_PATTERN = /[^\s<>"“”«»\u200b-\u200f\u2060\u3001-\u3011，！？；：（）]+/g;
 const SCHEME_PATTERN = /https?:\/\//i;
 const SCHEMELESS_PATTERN =
-  /^([^\p{L}\p{N}@/\\.]*|\p{L}+:(?=www\.))((?:[\p{L}\p{N}-]+\.)+([a-z]{2,}))(?::\d+)?([/?#].*)?$/iu;
+  /^([^\p{L}\p{N}@/\\.]*|\p{L}+:(?=www\.))((?:[\p{L}\p{N}][\p{L}\p{N}-]*\.)+([a-z]{2,}))(?::\d+)?([/?#].*)?$/iu;
 const COMMON_SUFFIX_PATTERN = /\.(?:com|net|org|(?:co|com)\.[a-z]{2})$/i;
+/** Quantities in product names that have the form of a link: "16.9fl.oz/500ml". */
+const UNIT_SUFFIX_PATTERN = /\.(?:oz|lbs?|ft|ml|mm|cm|kg|pcs?|ct)$/i;
 const TRAILING_PUNCTUATION = ".,;:!?'’*…";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
@@ -28,7 +30,7 @@ function trimLinkEnd(text: string): string {
   return text.slice(0, end);
 }
 
-/** `isExplicit` is false for a bare domain, which is often a store's name in a sentence. */
+/** `isExplicit` is false for a bare or unusual domain, which is often a word in a sentence. */
 type LinkCandidate = LinkMatch & { isExplicit: boolean };
 
 function matchSchemelessLink(token: string, isOnlyToken: boolean): LinkCandidate | null {
@@ -43,11 +45,11 @@ function matchSchemelessLink(token: string, isOnlyToken: boolean): LinkCandidate
   // "J.Crew" and "scarf.Nice" are words; a top-level domain is not written in title case.
   const isTitleCase = /^[A-Z][a-z]/.test(topLevelDomain);
   const isLink = hasWww || hasCommonSuffix || (!isTitleCase && (path !== '' || isOnlyToken));
-  if (!isLink) return null;
+  if (!isLink || UNIT_SUFFIX_PATTERN.test(hostname)) return null;
   return {
     text: trimmedToken.slice(prefix.length),
     index: index + prefix.length,
-    isExplicit: hasWww || path !== '',
+    isExplicit: hasWww || (path !== '' && (hasCommonSuffix || topLevelDomain.length === 2)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { URL } from 'whatwg-url-minimum';
 
 import { findElement, findTagIndexes, findTags } from './html/findTags';
+import type { Markup } from './html/joinSegments';
 import { parseElement } from './html/parseFragment';
 import { type SplitDocument, splitDocument } from './html/splitDocument';
 import { type Market, parseCurrency } from './price/currency';
@@ -29,7 +30,7 @@ const MAX_HEADING_COUNT = 6;
 const MAX_HEADING_LENGTH = 4_000;
 const MAX_ROOT_TAG_INDEX = 5_000;
 
-function readMetaTags(markup: string): Map<string, string[]> {
+function readMetaTags(markup: Markup): Map<string, string[]> {
   const metaTags = new Map<string, string[]>();
   for (const { attributes } of findTags(markup, ['<meta', '<META'], MAX_META_TAG_COUNT)) {
     const key = (attributes.property ?? attributes.name)?.trim().toLowerCase();
@@ -44,7 +45,7 @@ export function getMetaContent(page: Pick<Page, 'metaTags'>, ...keys: string[]):
   return keys.flatMap((key) => page.metaTags.get(key) ?? [])[0] ?? null;
 }
 
-function findHeading(markup: string, title: string, storeNames: string[]): Heading | null {
+function findHeading(markup: Markup, title: string, storeNames: string[]): Heading | null {
   const [heading] = findTagIndexes(markup, ['<h1', '<H1'], MAX_HEADING_COUNT)
     .map((index) => ({ index, text: parseElement(markup, index, MAX_HEADING_LENGTH)?.text ?? '' }))
     .filter(({ text }) => removeStoreName(text, storeNames) !== null)
@@ -65,7 +66,8 @@ function getMarket(page: Pick<Page, 'markup' | 'metaTags' | 'url'>): Market {
     /[-_]([a-z]{2})$/i.exec(getMetaContent(page, 'og:locale') ?? ''),
   ].flatMap((match) => match?.[1]?.toUpperCase() ?? []);
   const currency = getMetaContent(page, 'product:price:currency', 'og:price:currency', 'currency');
-  return { countries, declaredCurrency: parseCurrency(currency ?? '') };
+  const language = rootTag?.attributes.lang?.slice(0, 2).toLowerCase() ?? null;
+  return { countries, language, declaredCurrency: parseCurrency(currency ?? '') };
 }
 
 export function createPage(html: string, pageUrl: string): Page {

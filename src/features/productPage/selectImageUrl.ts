@@ -3,8 +3,9 @@ import type { Page } from './page';
 import { parseRequestableUrl } from './parseRequestableUrl';
 
 const MAX_CANDIDATE_COUNT = 20;
+const MAX_BASE_TAG_INDEX = 10_000;
 const NON_PRODUCT_WORD_PATTERN =
-  /\b(?:logos?|sprites?|favicon|icons?|pixel|beacon|spacer|blank|transparent|placeholder|loading|1x1|no-?image|og-default|default-(?:og|share|image)|social-?share)\b/g;
+  /\b(?:logos?|sprites?|favicon|icons?|pixel|beacon|spacer|blank|placeholder|loading|1x1|no-?image|og-default|default-(?:og|share|image)|social-?share)\b/g;
 /** The app's image component cannot draw SVG or ICO, and GIFs on shop pages are trackers. */
 const UNSUPPORTED_PATH_PATTERN = /\.(?:svg|ico|gif)$|^\/(?:tr\/?)?$/;
 
@@ -31,7 +32,8 @@ function isProductImage(pathname: string, title: string): boolean {
 }
 
 function getBaseUrl(page: Page): string | undefined {
-  const href = findTags(page.markup, ['<base '], 1)[0]?.attributes.href ?? '';
+  const href =
+    findTags(page.markup.slice(0, MAX_BASE_TAG_INDEX), ['<base '], 1)[0]?.attributes.href ?? '';
   return parseRequestableUrl(href, page.url?.href)?.href;
 }
 

@@ -1,33 +1,17 @@
 import type { Page } from './page';
-import {
-  type DisplayedPrice,
-  findDisplayedPrices,
-  selectDisplayedPrice,
-} from './price/findDisplayedPrices';
+import { selectDisplayedPrice } from './price/findDisplayedPrices';
+import { findPricesNearHeading } from './price/findPricesNearHeading';
 import type { Offer } from './price/offer';
-import { isAmazonPage } from './readers/readAmazon';
 import type { Reading } from './readers/reading';
 
-const LENGTH_BEFORE_HEADING = 4_000;
-const LENGTH_AFTER_HEADING = 8_000;
-/** Standard VAT and GST rates, in percent. */
-const TAX_RATES = [7.7, 8.1, 10, 15, 19, 20, 21, 22, 23, 24, 25, 25.5, 27];
+/** Common VAT and GST rates, in percent. */
+const TAX_RATES = [5, 5.5, 6, 7, 7.7, 8.1, 9, 10, 15, 19, 20, 21, 22, 23, 24, 25, 25.5, 27];
 
-function findPricesNearHeading(page: Page): DisplayedPrice[] {
-  if (!page.heading || isAmazonPage(page)) return [];
-  const { markup, market } = page;
-  const { index } = page.heading;
-  const pricesAfter = findDisplayedPrices(
-    markup.slice(index, index + LENGTH_AFTER_HEADING),
-    market,
+function isPriceWithTax(netOffer: Offer, { price, currency }: Offer): boolean {
+  return (
+    netOffer.currency === currency &&
+    TAX_RATES.some((rate) => Math.abs(netOffer.price * (1 + rate / 100) - price) < 0.011)
   );
-  if (pricesAfter.length > 0) return pricesAfter;
-  const startIndex = markup.indexOf('<', index - LENGTH_BEFORE_HEADING);
-  return findDisplayedPrices(markup.slice(startIndex, index), market);
-}
-
-function isPriceWithTax(netPrice: number, price: number): boolean {
-  return TAX_RATES.some((rate) => Math.abs(netPrice * (1 + rate / 100) - price) < 0.015);
 }
 
 /** Corrects the declared `offers` where the page shows that another price is the one to pay. */
@@ -44,10 +28,12 @@ function reconcileWithDisplay(offers: readonly Offer[], page: Page): Offer | und
   const displayedOffer = offers.find(({ price }) => price === displayed.price);
   if (displayedOffer) return displayedOffer;
 
-  const isListPrice = roles.includes('former') && displayed.price < offer.price;
-  const isNetPrice = offers.some(({ price }) => isPriceWithTax(price, displayed.price));
-  const isCorrected = displayed.currency === offer.currency && (isListPrice || isNetPrice);
-  return isCorrected ? { price: displayed.price, currency: displayed.currency } : offer;
+  const isListPrice =
+    roles.includes('former') &&
+    displayed.price < offer.price &&
+    displayed.currency === offer.currency;
+  const isNetPrice = offers.some((netOffer) => isPriceWithTax(netOffer, displayed));
+  return isListPrice || isNetPrice ? displayed : offer;
 }
 
 /** Returns the linked variant's price, else the first one in `readings` that the page confirms. */

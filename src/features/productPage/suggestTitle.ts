@@ -26,7 +26,7 @@ const EDGE_PUNCTUATION_PATTERN = /^[\s\-–—|:,.!>)\]"“]+|[\s\-–—|:,!<([
 const PAGE_EXTENSION_PATTERN = /\.(?:html?|aspx?|php|jsp|p|product(?:\.\d+\.html)?)$/i;
 /** Path segments that name a kind of page instead of a product. */
 const ROUTE_PATTERN =
-  /^(?:(?:products?|items?|goods|shop|buy|view|catalog|details?|page|display|index|all|new|arrivals|search|results|offer|listing|gift|guide|dp|pdp|[a-z]{2})(?: |$))+$/i;
+  /^(?:(?:products?|items?|goods|shop|buy|view|catalog|details?|page|display|index|all|new|arrivals|search|results|offer|listing|gift|guide|pdp|[a-z]{2})(?: |$))+$/i;
 const CATEGORY_ROUTE_PATTERN = /^(?:collections?|categor(?:y|ies)|brands?|c|b)$/i;
 
 function countWords(text: string): number {
@@ -66,7 +66,7 @@ function getSlugText(segment: string): string {
   return decodeSegment(segment)
     .replace(PAGE_EXTENSION_PATTERN, '')
     .replace(/[-_+]+/g, ' ')
-    .replace(/(?: (?:[a-z] )?[a-z.]{0,4}\d{6,}[\w.]*)+$/i, '')
+    .replace(/(?: (?:[a-z] )?[a-z.]{0,4}\d{6}[\w.]*)+$/i, '')
     .trim();
 }
 

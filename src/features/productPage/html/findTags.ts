@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 
+import type { Markup } from './joinSegments';
 import { type Attributes, type HtmlElement, parseElement } from './parseFragment';
 
 export interface StartTag {
@@ -11,29 +12,39 @@ export interface StartTag {
 const MAX_TAG_LENGTH = 10_000;
 const MAX_ELEMENT_LENGTH = 6_000;
 
-/** Returns the indexes of the first `maxCount` tags whose source contains one of `markers`. */
+function findMarkerTagIndexes(markup: Markup, marker: string, maxCount: number): number[] {
+  const indexes: number[] = [];
+  let markerIndex = markup.indexOf(marker);
+  while (markerIndex >= 0) {
+    const tagIndex = markup.lastIndexOf('<', markerIndex);
+    if (tagIndex >= 0) indexes.push(tagIndex);
+    // Resuming at the next tag keeps the backward searches from overlapping.
+    const nextTagIndex = markup.indexOf('<', markerIndex + 1);
+    if (indexes.length >= maxCount || nextTagIndex < 0) break;
+    markerIndex = markup.indexOf(marker, nextTagIndex);
+  }
+  return indexes;
+}
+
+/**
+ * Returns the indexes of the first `maxCount` tags whose source contains a marker. `markers` are
+ * alternative spellings, of which the first that occurs is used.
+ */
 export function findTagIndexes(
-  markup: string,
+  markup: Markup,
   markers: readonly string[],
   maxCount: number,
 ): number[] {
-  const indexes = new Set<number>();
   for (const marker of markers) {
-    let markerIndex = markup.indexOf(marker);
-    for (let count = 0; markerIndex >= 0 && count < maxCount; count += 1) {
-      const tagIndex = markup.lastIndexOf('<', markerIndex);
-      if (tagIndex >= 0) indexes.add(tagIndex);
-      // Resuming at the next tag keeps the backward searches from overlapping.
-      const nextTagIndex = markup.indexOf('<', markerIndex + 1);
-      markerIndex = nextTagIndex < 0 ? -1 : markup.indexOf(marker, nextTagIndex);
-    }
+    const indexes = findMarkerTagIndexes(markup, marker, maxCount);
+    if (indexes.length > 0) return indexes;
   }
-  return [...indexes].sort((first, second) => first - second).slice(0, maxCount);
+  return [];
 }
 
 /** Returns the attributes of the start tag at `index`; none when it exceeds `maxLength`. */
 export function parseAttributes(
-  markup: string,
+  markup: Markup,
   index: number,
   maxLength: number = MAX_TAG_LENGTH,
 ): Attributes {
@@ -48,7 +59,7 @@ export function parseAttributes(
   return tagAttributes;
 }
 
-export function findTags(markup: string, markers: readonly string[], maxCount: number): StartTag[] {
+export function findTags(markup: Markup, markers: readonly string[], maxCount: number): StartTag[] {
   return findTagIndexes(markup, markers, maxCount).map((index) => ({
     index,
     attributes: parseAttributes(markup, index),
@@ -56,7 +67,7 @@ export function findTags(markup: string, markers: readonly string[], maxCount: n
 }
 
 /** Returns the first element whose start tag contains one of `markers`. */
-export function findElement(markup: string, markers: readonly string[]): HtmlElement | null {
+export function findElement(markup: Markup, markers: readonly string[]): HtmlElement | null {
   const [index] = findTagIndexes(markup, markers, 1);
   return index === undefined ? null : parseElement(markup, index, MAX_ELEMENT_LENGTH);
 }

@@ -1,5 +1,7 @@
 import { Parser } from 'htmlparser2';
 
+import type { Markup } from './joinSegments';
+
 export type Attributes = Record<string, string | undefined>;
 
 export interface HtmlElement {
@@ -76,7 +78,7 @@ export function parseFragment(fragment: string): HtmlElement {
 }
 
 /** Parses the element that starts at `index`, reading at most `maxLength` characters. */
-export function parseElement(markup: string, index: number, maxLength: number): HtmlElement | null {
+export function parseElement(markup: Markup, index: number, maxLength: number): HtmlElement | null {
   const [element] = buildTree(markup.slice(index, index + maxLength), true).children;
   return typeof element === 'object' ? element : null;
 }

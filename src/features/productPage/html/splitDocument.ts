@@ -1,3 +1,5 @@
+import { joinSegments, type Markup } from './joinSegments';
+
 export interface ScriptElement {
   startTag: string;
   content: string;
@@ -5,13 +7,12 @@ export interface ScriptElement {
 
 export interface SplitDocument {
   /** The document without comments, scripts and styles. */
-  markup: string;
+  markup: Markup;
   scripts: ScriptElement[];
 }
 
 const UNRENDERED_DELIMITERS = [
   { opening: '<script', closing: '</script' },
-  { opening: '<SCRIPT', closing: '</SCRIPT' },
   { opening: '<style', closing: '</style' },
   { opening: '<!--', closing: '-->' },
 ];
@@ -39,7 +40,7 @@ export function splitDocument(html: string): SplitDocument {
 
     // The offset of 2 lets "<!-->" close itself.
     const closingIndex = findIndex(html, closing, index + 2);
-    if (opening.toLowerCase() === '<script') {
+    if (opening === '<script') {
       const source = html.slice(index, closingIndex);
       const contentIndex = source.indexOf('>') + 1;
       scripts.push({
@@ -49,5 +50,5 @@ export function splitDocument(html: string): SplitDocument {
     }
     position = findIndex(html, '>', closingIndex) + 1;
   }
-  return { markup: markupParts.join(''), scripts };
+  return { markup: joinSegments(markupParts), scripts };
 }

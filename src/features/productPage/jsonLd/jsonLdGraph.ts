@@ -14,7 +14,9 @@ const CONTAINER_PROPERTIES = ['@graph', 'mainEntity', 'object'];
 
 /** Any JSON-LD property can hold one value or an array. */
 export function toArray(value: unknown): unknown[] {
-  return Array.isArray(value) ? value.slice(0, MAX_VALUE_COUNT).flat() : [value];
+  return Array.isArray(value)
+    ? value.slice(0, MAX_VALUE_COUNT).flat().slice(0, MAX_VALUE_COUNT)
+    : [value];
 }
 
 /** Returns the first string or number of a property, including the `@value` form. */

@@ -28,6 +28,14 @@ function isCurrentPrice(specification: JsonObject): boolean {
   );
 }
 
+/** Salesforce Commerce Cloud puts its own price object into a lower-case `lowprice`. */
+function readSalesforceOffer(node: JsonObject, graph: JsonLdGraph, market: Market): Offer | null {
+  const [salesPrice] = getNodes(getNodes(node.lowprice, graph)[0]?.sales, graph);
+  return salesPrice
+    ? parseOffer(salesPrice.value, salesPrice.currency, market)
+    : parseOffer(node.lowprice, node.priceCurrency, market);
+}
+
 function readOffer(node: JsonObject, graph: JsonLdGraph, market: Market): Offer | null {
   const specifications = getNodes(node.priceSpecification, graph).filter(isCurrentPrice);
   const sources = [
@@ -44,7 +52,7 @@ function readOffer(node: JsonObject, graph: JsonLdGraph, market: Market): Offer 
     const offer = parseOffer(amount, getString(source.priceCurrency ?? currency), market);
     if (offer) return offer;
   }
-  return null;
+  return readSalesforceOffer(node, graph, market);
 }
 
 /** Returns the offers of `product`, each AggregateOffer after the offers that it contains. */

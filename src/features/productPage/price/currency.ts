@@ -71,6 +71,8 @@ export interface Market {
   declaredCurrency: string | null;
   /** ISO 3166-1 alpha-2 candidates, most reliable first. */
   countries: readonly string[];
+  /** An ISO 639-1 code, when the page declares one. */
+  language: string | null;
 }
 
 const TOKEN = String.raw`[A-Z]{1,3} ?[$¥]|\$ ?[A-Z]{2,3}\b|U\$S|S/|[$€£￡¥￥元円원₪₹₩₸₦₱₽฿₺₴₫]|\p{L}\.\p{L}|\p{L}{1,4}`;
@@ -114,7 +116,9 @@ function resolveToken(token: string | undefined, market: Market): CurrencyMark |
     ...currencies.filter((code) => code === market.declaredCurrency),
     ...market.countries.flatMap((country) => currencies.filter((code) => code.startsWith(country))),
   ];
-  return { text: token, currency: marketCurrency ?? fallback };
+  // On a Spanish page without a country, "$" can be any of several pesos.
+  const isPesoSign = symbol === '$' && market.language === 'es';
+  return { text: token, currency: marketCurrency ?? (isPesoSign ? null : fallback) };
 }
 
 /** Returns the currency written directly before or after an amount. A code overrides "$". */

@@ -27,11 +27,11 @@ const OTHER_PRODUCTS_NAME_PATTERN =
 const OTHER_PRODUCTS_HEADING_PATTERN =
   /\b(?:also|related|similar|recommended|recently|together|complete the|more (?:from|like)|might like)\b/i;
 const OTHER_AMOUNT_NAME_PATTERN =
-  /\b(?:sav(?:e|ings?)|shipping|delivery|install?ments?|financ\w*|klarna|afterpay|affirm|monthly|unit|per|member|ex-vat|excl\w*|without-tax-label)\b/;
+  /\b(?:sav(?:e|ings?)|shipping|delivery|install?ments?|financ\w*|klarna|afterpay|affirm|monthly|unit|per|member|ex-vat|excl\w*|no-?tax|price-tax)\b/;
 const OTHER_AMOUNT_LABEL_PATTERN =
-  /\b(?:sav(?:e|ings?)|off|extra|over|above|orders?|shipping|delivery|postage|mo|month|payments?|per|members?|coupon|gift|credit|ex(?:cl?)?\.? ?vat|sparen|versand|livraison)\b|^\+|^[-−] /i;
+  /\b(?:sav(?:e|ings?)|off|extra|over|above|orders?|shipping|delivery|postage|mo|month|payments?|per|members?|coupon|gift|credit|ex(?:cl?)?\.? ?(?:vat|tax|gst)|ht|netto|sparen|versand|livraison)\b|^\+|^[-−] /i;
 const FORMER_NAME_PATTERN =
-  /\b(?:was|old|original|compare|strike\w*|striked|crossed|rrp|msrp|uvp|list-price|previous|before|line-through|non-sale)\b/;
+  /\b(?:was|old|original|compare|strike\w*|barred?|crossed|rrp|msrp|uvp|list-price|previous|before|line-through|non-sale)\b/;
 const FORMER_LABEL_PATTERN =
   /\b(?:was|rrp|msrp|list|reg|originally|original|compare|value|uvp|statt|avant|antes)\b/i;
 const SALE_PATTERN = /\b(?:sales?|special|now|final|reduced|discounted|current)\b/i;
@@ -96,7 +96,8 @@ export function findDisplayedPrices(fragment: string, market: Market): Displayed
     const rawText = getText(node);
     const text =
       rawText.length > MAX_CONTAINER_TEXT_LENGTH ? '' : rawText.trim().replace(/ +/g, ' ');
-    if (text.length > MAX_PRICE_TEXT_LENGTH || findNumbers(text).length !== 1) return false;
+    const canBePrice = text.length <= MAX_PRICE_TEXT_LENGTH && /\d/.test(text);
+    if (!canBePrice || findNumbers(text).length !== 1) return false;
     const priceText = parsePriceText(text, market);
     if (!priceText) return false;
 

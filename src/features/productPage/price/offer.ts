@@ -12,8 +12,7 @@ export interface Offer {
 const DECIMAL_POINT_CURRENCIES = ['USD', 'GBP', 'CAD', 'AUD', 'NZD', 'CHF', 'INR', 'SGD'];
 
 function hasThreeDecimals(text: string, currency: string | null): boolean {
-  if (currency === null || !text.includes('.')) return false;
-  return getFractionDigits(currency) === 3 || DECIMAL_POINT_CURRENCIES.includes(currency);
+  return currency !== null && text.includes('.') && getFractionDigits(currency) === 3;
 }
 
 /** Rounds to the currency's minor unit. Shops write 0 for "no price", so it yields null. */
@@ -50,7 +49,10 @@ export function parseOffer(price: unknown, currencyField: unknown, market: Marke
 
   const text = price.trim();
   const priceText = currency === null ? parsePriceText(text, market) : null;
-  return priceText
-    ? { price: priceText.price, currency: priceText.currency }
-    : buildOffer(parsePrice(text, hasThreeDecimals(text, currency)), currency);
+  if (priceText) return { price: priceText.price, currency: priceText.currency };
+  const hasDecimalPoint = text.includes('.') && DECIMAL_POINT_CURRENCIES.includes(currency ?? '');
+  return buildOffer(
+    parsePrice(text, hasDecimalPoint || hasThreeDecimals(text, currency)),
+    currency,
+  );
 }

@@ -27,6 +27,10 @@ const PRICE_IDS = [
 /** Holds "New (7) from $99" for a product that only other sellers offer. */
 const OTHER_SELLERS_IDS = ['olp_feature_div', 'olpLinkWidget_feature_div'];
 
+function hasElement(page: Page, id: string): boolean {
+  return page.markup.indexOf(` id="${id}"`) >= 0;
+}
+
 function findElementById(page: Page, id: string): HtmlElement | null {
   return findElement(page.markup, [` id="${id}"`]);
 }
@@ -56,6 +60,7 @@ function readContainerOffer(container: HtmlElement, page: Page): Offer | null {
 }
 
 function findOffer(page: Page): Offer | null {
+  if (hasElement(page, 'outOfStock')) return null;
   for (const id of [...PRICE_IDS, ...OTHER_SELLERS_IDS]) {
     const container = findElementById(page, id);
     const offer = container && readContainerOffer(container, page);
@@ -75,13 +80,13 @@ function findImageUrls(page: Page): string[] {
 
 export function isAmazonPage(page: Page): boolean {
   const isAmazonHost = page.url !== null && getAmazonMarketplace(page.url) !== null;
-  return isAmazonHost || page.markup.includes(' id="dp-container"');
+  return isAmazonHost || page.documentTitle.startsWith('Amazon.');
 }
 
 /** Reads Amazon's product markup, which has neither Open Graph prices nor JSON-LD. */
 export function readAmazon(page: Page): Reading | null {
   if (!isAmazonPage(page)) return null;
-  const titleId = TITLE_IDS.find((id) => page.markup.includes(` id="${id}"`));
+  const titleId = TITLE_IDS.find((id) => hasElement(page, id));
   if (!titleId) return null;
 
   const offer = findOffer(page);

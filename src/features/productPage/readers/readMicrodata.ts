@@ -1,26 +1,38 @@
-import { findTagIndexes, findTags } from '../html/findTags';
+import { findTagIndexes } from '../html/findTags';
+import type { Markup } from '../html/joinSegments';
 import { type HtmlElement, parseElement } from '../html/parseFragment';
 import { getPageSimilarity, type Page } from '../page';
 import { type Offer, parseOffer } from '../price/offer';
 import type { Reading } from './reading';
 
 const MAX_SCOPE_COUNT = 20;
+const MAX_SCOPE_LENGTH = 200_000;
 const MAX_PROPERTY_COUNT = 6;
 const MAX_PROPERTY_LENGTH = 2_000;
 const MIN_NAME_SIMILARITY = 0.5;
-const PRODUCT_TYPE_PATTERN = /\.org\/(?:Product|ProductGroup|IndividualProduct|Book)\/?$/i;
+const MAX_UNSCOPED_PRICE_DISTANCE = 40_000;
+const MAX_TYPED_TAG_COUNT = 400;
+const MAX_SCOPE_TAG_LENGTH = 3_000;
+const PRODUCT_TYPE_PATTERN = /schema\.org\/(?:Product|ProductGroup|IndividualProduct|Book)\b/i;
+
+/** A review names its product in a nested scope, which is not the page's own. */
+function isProductScope(markup: Markup, index: number): boolean {
+  const source = markup.slice(index, index + MAX_SCOPE_TAG_LENGTH);
+  const tag = source.slice(0, source.indexOf('>'));
+  return PRODUCT_TYPE_PATTERN.test(tag) && !tag.includes('itemReviewed');
+}
 
 /** Returns the markup from each Product scope up to the next one, with its start index. */
-function splitProductScopes(markup: string): { index: number; markup: string }[] {
-  const markers = ['.org/Product', '.org/product', '.org/IndividualProduct', '.org/Book'];
-  const indexes = findTags(markup, markers, MAX_SCOPE_COUNT)
-    .filter(({ attributes }) => PRODUCT_TYPE_PATTERN.test(attributes.itemtype?.trim() ?? ''))
-    // A review names its product in a nested scope.
-    .filter(({ attributes }) => attributes.itemprop !== 'itemReviewed')
-    .map(({ index }) => index);
+function splitProductScopes(markup: Markup): { index: number; markup: string }[] {
+  const indexes = findTagIndexes(markup, ['schema.org/'], MAX_TYPED_TAG_COUNT)
+    .filter((index) => isProductScope(markup, index))
+    .slice(0, MAX_SCOPE_COUNT);
   return indexes.map((index, position) => ({
     index,
-    markup: markup.slice(index, indexes[position + 1]),
+    markup: markup.slice(
+      index,
+      Math.min(indexes[position + 1] ?? Infinity, index + MAX_SCOPE_LENGTH),
+    ),
   }));
 }
 
@@ -54,13 +66,20 @@ function findProductName(markup: string, page: Page): { name: string; similarity
   return names.sort((first, second) => second.similarity - first.similarity)[0] ?? null;
 }
 
+function getMarkupAfterHeading({ markup, heading }: Page): string {
+  const index = heading?.index ?? 0;
+  return markup.slice(index, index + MAX_UNSCOPED_PRICE_DISTANCE);
+}
+
 /** Reads schema.org microdata from the Product scope whose name matches the page. */
 export function readMicrodata(page: Page): Reading | null {
   const scopes = splitProductScopes(page.markup);
   if (scopes.length === 0) {
     // Some shops mark up only the price, which is unambiguous when there is one.
-    const offers = page.markup.includes('rop="price"') ? readOffers(page.markup, page) : [];
-    return new Set(offers.map(({ price }) => price)).size === 1 ? { offers } : null;
+    const offers = readOffers(getMarkupAfterHeading(page), page);
+    return new Set(offers.map(({ price }) => price)).size === 1
+      ? { offers, declaresProduct: true }
+      : null;
   }
 
   const headingScope = scopes.filter(({ index }) => index <= (page.heading?.index ?? -1)).at(-1);

@@ -4,6 +4,7 @@ import type { Page } from '../page';
 import { parseOffer } from '../price/offer';
 import type { Reading } from './reading';
 
+const MAX_FORM_DISTANCE = 20_000;
 const MAX_FORM_TAG_LENGTH = 100_000;
 
 /** An empty attribute value in a variation stands for any value. */
@@ -13,22 +14,24 @@ function hasAttribute({ attributes }: JsonObject, [name, value]: [string, string
 
 /**
  * Reads the variation that `?attribute_size=` selects from WooCommerce's cart form. Its structured
- * data holds only the price range.
+ * data holds only the price range, sometimes before tax.
  */
 export function readWooCommerceVariation(page: Page): Reading | null {
   const selections = [...(page.url?.searchParams ?? [])].filter(([name]) =>
     name.startsWith('attribute_'),
   );
-  if (selections.length === 0) return null;
-  const [formIndex] = findTagIndexes(page.markup, ['data-product_variations='], 1);
+  const headingIndex = page.heading?.index ?? 0;
+  const markup = page.markup.slice(headingIndex, headingIndex + MAX_FORM_DISTANCE);
+  const [formIndex] = findTagIndexes(markup, ['data-product_variations='], 1);
   if (formIndex === undefined) return null;
 
-  const attributes = parseAttributes(page.markup, formIndex, MAX_FORM_TAG_LENGTH);
+  const attributes = parseAttributes(page.markup, headingIndex + formIndex, MAX_FORM_TAG_LENGTH);
   const variations = parseJson(attributes['data-product_variations'] ?? '');
   if (!Array.isArray(variations)) return null;
   const offers = variations
     .filter(isJsonObject)
     .filter((variation) => selections.every((selection) => hasAttribute(variation, selection)))
     .flatMap((variation) => parseOffer(variation.display_price, null, page.market) ?? []);
-  return { offers, isLinkedVariant: true, declaresProduct: true };
+  const hasOnePrice = new Set(offers.map(({ price }) => price)).size === 1;
+  return { offers, isLinkedVariant: selections.length > 0 || hasOnePrice, declaresProduct: true };
 }
