@@ -1,5 +1,6 @@
 import { getMetaContent, type Page } from './page';
 import { findPricesNearHeading } from './price/findPricesNearHeading';
+import { getTitleSimilarity } from './titleText';
 
 const MAX_TITLE_LENGTH = 300;
 /** Each phrase is a whole part of a title, so that "Access Denied T-Shirt" is a product. */
@@ -49,6 +50,7 @@ const LISTING_PATH_PATTERN =
   /\/(?:collections?|(?:product-)?categor(?:y|ies)|c|search|browse|blogs?|news|cart)(?:\/|$)/i;
 const CART_BUTTON_PATTERN =
   /add[-_ ]?to[-_ ]?(?:cart|bag|basket|trolley)|buy[-_ ]?now|in den warenkorb|ajouter au panier|(?:añadir|agregar) al? (?:carr|la cesta)|aggiungi al carrello|in winkelwagen/gi;
+const MIN_PATH_SIMILARITY = 0.4;
 const MAX_CART_BUTTON_DISTANCE = 40_000;
 
 /** Detects a bot challenge, a queue, a sign-in form or an error page by its title or heading. */
@@ -81,8 +83,11 @@ function hasOnePriceContainer(page: Page): boolean {
 export function resemblesProductPage(page: Page): boolean {
   const path = page.url?.pathname ?? '';
   const hasOpenGraphTitle = page.metaTags.has('og:title');
-  if (PRODUCT_PATH_PATTERN.test(path)) return hasOpenGraphTitle || page.heading !== null;
-  if (LISTING_PATH_PATTERN.test(path)) return false;
+  const hasProductPath = PRODUCT_PATH_PATTERN.test(path);
+  // A challenge page has the product's URL too, but a heading that the path does not name.
+  const isNamedInPath = getTitleSimilarity(page.heading?.text ?? '', path) >= MIN_PATH_SIMILARITY;
+  if (hasProductPath && (hasOpenGraphTitle || isNamedInPath)) return true;
+  if (!hasProductPath && LISTING_PATH_PATTERN.test(path)) return false;
   if (hasOneCartButton(page)) return true;
 
   const isHomePage = path === '/' && page.url?.search === '';

@@ -56,13 +56,20 @@ describe('extractProduct', () => {
     expect(extractProduct(html, PRODUCT_URL)).toBeNull();
   });
 
+  it('reads past a custom element whose name starts with "style"', () => {
+    const html = `<style-picker>${buildMetaTags({ 'og:price': '30' })}</style-picker>`;
+    expect(extractProduct(html, PAGE_URL)?.price).toBe(30);
+  });
+
   it('reads a product whose name contains an error phrase', () => {
     const html = '<h1>Access Denied T-Shirt</h1>';
-    expect(extractProduct(html, PRODUCT_URL)?.title).toBe('Access Denied T-Shirt');
+    const url = 'https://acme.example/products/access-denied-t-shirt';
+    expect(extractProduct(html, url)?.title).toBe('Access Denied T-Shirt');
   });
 
   it.each([
     ['an empty page', '', PRODUCT_URL],
+    ['a challenge in an unlisted language', '<h1>Oletko ihminen?</h1>', PRODUCT_URL],
     ['a page named only after the store', buildMetaTags({ 'og:title': 'Acme' }), PRODUCT_URL],
     ['a home page', buildMetaTags({ 'og:title': 'Kitchen goods' }), 'https://acme.example/'],
     ['an article', buildMetaTags({ 'og:type': 'article', 'og:title': 'Tea tips' }), PAGE_URL],

@@ -1,5 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 
+import { getAmazonMarketplace } from './amazonLink';
 import { findElement, findTagIndexes, findTags } from './html/findTags';
 import type { Markup } from './html/joinSegments';
 import { parseElement } from './html/parseFragment';
@@ -93,4 +94,9 @@ export function createPage(html: string, pageUrl: string): Page {
 export function getPageSimilarity(page: Page, name: string): number {
   const titles = [page.heading?.text, getMetaContent(page, 'og:title'), page.documentTitle];
   return Math.max(...titles.map((title) => getTitleSimilarity(name, title ?? '')));
+}
+
+export function isAmazonPage(page: Page): boolean {
+  const isAmazonHost = page.url !== null && getAmazonMarketplace(page.url) !== null;
+  return isAmazonHost || page.documentTitle.startsWith('Amazon.');
 }

@@ -22,6 +22,15 @@ function findIndex(html: string, text: string, fromIndex: number): number {
   return index < 0 ? html.length : index;
 }
 
+/** Skips custom elements whose name starts like `opening`, such as `<style-picker>`. */
+function findOpening(html: string, opening: string, fromIndex: number): number {
+  let index = findIndex(html, opening, fromIndex);
+  while (opening !== '<!--' && /[\w-]/.test(html.charAt(index + opening.length))) {
+    index = findIndex(html, opening, index + 1);
+  }
+  return index;
+}
+
 /** Separates scripts from rendered markup. Each delimiter is searched forward only. */
 export function splitDocument(html: string): SplitDocument {
   const cursors = UNRENDERED_DELIMITERS.map((delimiters) => ({ ...delimiters, index: -1 }));
@@ -31,7 +40,7 @@ export function splitDocument(html: string): SplitDocument {
   let position = 0;
   while (position < html.length) {
     for (const cursor of cursors) {
-      if (cursor.index < position) cursor.index = findIndex(html, cursor.opening, position);
+      if (cursor.index < position) cursor.index = findOpening(html, cursor.opening, position);
     }
     const { opening, closing, index } = cursors.reduce((first, second) =>
       second.index < first.index ? second : first,

@@ -1,5 +1,4 @@
-import { isAmazonPage } from '../readers/readAmazon';
-import type { Page } from '../page';
+import { isAmazonPage, type Page } from '../page';
 import { type DisplayedPrice, findDisplayedPrices } from './findDisplayedPrices';
 
 const LENGTH_BEFORE_HEADING = 4_000;

@@ -1,7 +1,6 @@
-import { getAmazonMarketplace } from '../amazonLink';
 import { findElement, findTags } from '../html/findTags';
 import { flattenElements, type HtmlElement } from '../html/parseFragment';
-import type { Page } from '../page';
+import { isAmazonPage, type Page } from '../page';
 import { type Offer, parsePriceText } from '../price/offer';
 import type { Reading } from './reading';
 
@@ -76,11 +75,6 @@ function findImageUrls(page: Page): string[] {
     if (attributes) return urls.flatMap((url) => url ?? []);
   }
   return [];
-}
-
-export function isAmazonPage(page: Page): boolean {
-  const isAmazonHost = page.url !== null && getAmazonMarketplace(page.url) !== null;
-  return isAmazonHost || page.documentTitle.startsWith('Amazon.');
 }
 
 /** Reads Amazon's product markup, which has neither Open Graph prices nor JSON-LD. */

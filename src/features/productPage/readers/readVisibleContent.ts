@@ -1,5 +1,5 @@
 import { findTags } from '../html/findTags';
-import type { Page } from '../page';
+import { isAmazonPage, type Page } from '../page';
 import {
   type DisplayedPrice,
   findDisplayedPrices,
@@ -8,7 +8,6 @@ import {
 import { findPricesNearHeading } from '../price/findPricesNearHeading';
 import type { Offer } from '../price/offer';
 import { getTitleSimilarity, removeStoreName } from '../titleText';
-import { isAmazonPage } from './readAmazon';
 
 const MAX_PRICE_DISTANCE = 40_000;
 const MAX_CONTAINER_COUNT = 2;
