@@ -10,6 +10,8 @@ const DATE_STYLES = {
   weekday: { weekday: 'short', month: 'short', day: 'numeric' },
   /** January 12, 2027 */
   long: { month: 'long', day: 'numeric', year: 'numeric' },
+  /** T */
+  weekdayInitial: { weekday: 'narrow' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

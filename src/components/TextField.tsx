@@ -1,0 +1,76 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { size, spacing } from '@/theme/metrics';
+import { getMaxFontScale, typography } from '@/theme/typography';
+import { useColors } from '@/theme/useTheme';
+
+import { Field, useFieldStyles } from './Field';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+  /** A control at the end of the box. */
+  accessory?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  error,
+  accessory,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} error={error} style={style}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          error !== undefined && fieldStyles.invalid,
+        ]}
+      >
+        <TextInput
+          accessibilityLabel={label}
+          accessibilityHint={error}
+          maxFontSizeMultiplier={getMaxFontScale('input')}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          returnKeyType="done"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, { color: colors.text }, accessory ? styles.beforeAccessory : null]}
+          {...inputProps}
+        />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    // The enclosing box draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  beforeAccessory: { paddingRight: spacing.sm },
+  accessory: { paddingRight: 7 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from './colors';
+import { COMPACT_WIDTH } from './metrics';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}
+
+/** True on a narrow phone, or when large text leaves as little room as on one. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < COMPACT_WIDTH;
+}
+
+/** Builds both themes' style sheets once, and returns the hook that selects one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useIsDark() ? darkStyles : lightStyles;
+  };
+}
