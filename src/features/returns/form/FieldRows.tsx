@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ValueRow } from '@/components/ValueRow';
+import { formatDate } from '@/lib/formatDate';
+import { formatCount } from '@/lib/text';
+import { useLocale } from '@/services/ServicesContext';
+
+import { formatItemPrice } from '../describeReturn';
+import type { ReturnFields } from '../returnActions';
+import type { EditableField } from './FieldEditor';
+
+interface FieldRowsProps {
+  fields: ReturnFields;
+  onEdit(field: EditableField): void;
+}
+
+export function FieldRows({ fields, onEdit }: FieldRowsProps): ReactElement {
+  const locale = useLocale();
+  const shortLink = fields.url?.replace(/^https?:\/\/(www\.)?|[?#].*$/gi, '') ?? null;
+  return (
+    <ListGroup>
+      <ValueRow label="Store" value={fields.storeName || null} onPress={() => onEdit('store')} />
+      <ValueRow
+        label="Price"
+        value={formatItemPrice(fields, locale)}
+        onPress={() => onEdit('price')}
+      />
+      <ValueRow
+        label="Purchase date"
+        value={formatDate(fields.purchaseDate, locale, 'shortWithYear')}
+        onPress={() => onEdit('purchaseDate')}
+      />
+      <ValueRow
+        label="Return window"
+        value={formatCount(fields.windowDays, 'day')}
+        onPress={() => onEdit('window')}
+      />
+      <ValueRow label="Link" value={shortLink} onPress={() => onEdit('link')} />
+    </ListGroup>
+  );
+}

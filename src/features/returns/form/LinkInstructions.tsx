@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { InfoRow } from '@/components/ListRow';
+
+export function LinkInstructions(): ReactElement {
+  return (
+    <ListGroup title="How it works">
+      <InfoRow
+        icon="content-copy"
+        title="Copy the product’s link"
+        subtitle="From the store’s app or website"
+      />
+      <InfoRow
+        icon="content-paste"
+        title="Tap Paste"
+        subtitle="Keepby fills in the item, price and return window"
+      />
+      <InfoRow
+        icon="bell-outline"
+        title="Save"
+        subtitle="You’ll get reminders before the deadline"
+      />
+    </ListGroup>
+  );
+}

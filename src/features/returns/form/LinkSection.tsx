@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { isSameProductLink } from '@/features/productPage/isSameProductLink';
+import { useStoredData } from '@/features/storage/useStoredData';
+
+import { shortenTitle } from '../describeReturn';
+import { LinkField } from './TextFields';
+import type { AddForm } from './useAddForm';
+import type { ProductLinkState } from './useProductLink';
+
+function ReadStatusBanner({ status, details, retry }: ProductLinkState): ReactElement | null {
+  useAnnouncement(status === 'complete' ? `Found ${details?.title}` : undefined);
+  switch (status) {
+    case 'reading':
+      return <Banner isBusy message="Reading the product page…" />;
+    case 'failed':
+      return (
+        <Banner
+          message="Couldn't read the page — fill in details"
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      );
+    case 'partial':
+      return (
+        <Banner
+          message={`The page didn’t show a ${details?.title === null ? 'name' : 'price'}. You can add it below.`}
+        />
+      );
+    default:
+      return null;
+  }
+}
+
+interface LinkSectionProps {
+  form: AddForm;
+  /** True once Save has started, after which the list may hold the new item itself. */
+  isSaving: boolean;
+}
+
+export function LinkSection({ form, isSaving }: LinkSectionProps): ReactElement {
+  const { items } = useStoredData();
+  const url = form.productLink.details?.url;
+  const duplicate = useMemo(
+    () =>
+      url &&
+      items.find(
+        (item) => item.status === 'open' && item.url !== null && isSameProductLink(item.url, url),
+      ),
+    [items, url],
+  );
+  const offersRead = form.hasUnreadLink && form.errors.linkText === undefined;
+  return (
+    <>
+      <LinkField
+        value={form.draft.linkText}
+        error={form.errors.linkText}
+        returnKeyType="go"
+        selectTextOnFocus
+        onChangeText={form.changeLinkText}
+        onSubmitEditing={form.hasUnreadLink ? form.readLink : undefined}
+        accessory={
+          <Button
+            label={offersRead ? 'Read' : 'Paste'}
+            variant="tinted"
+            isSmall
+            onPress={offersRead ? form.readLink : form.pasteLink}
+          />
+        }
+      />
+      <ReadStatusBanner {...form.productLink} />
+      {duplicate && !isSaving && (
+        <Banner
+          icon="content-duplicate"
+          message={`“${shortenTitle(duplicate.title)}” is already on your list. You can still add another.`}
+        />
+      )}
+    </>
+  );
+}

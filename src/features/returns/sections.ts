@@ -1,0 +1,45 @@
+import type { ReturnItem } from '@/features/storage/returnItemSchema';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { compareStrings } from '@/lib/text';
+
+import { createUrgencyClassifier, type Urgency } from './deadline';
+
+export interface ReturnSection {
+  group: Urgency | 'done';
+  items: ReturnItem[];
+}
+
+/** Earliest deadline first; equal deadlines in order of creation. */
+export function compareByDeadline(first: ReturnItem, second: ReturnItem): number {
+  return (
+    compareStrings(first.deadline, second.deadline) ||
+    Date.parse(first.createdAt) - Date.parse(second.createdAt)
+  );
+}
+
+/** Returns the non-empty groups of open items, in the order Urgent, Later, Missed. */
+export function buildOpenSections(
+  items: readonly ReturnItem[],
+  today: CalendarDate,
+): ReturnSection[] {
+  const classifyDeadline = createUrgencyClassifier(today);
+  const groups: Record<Urgency, ReturnItem[]> = { urgent: [], later: [], missed: [] };
+  for (const item of items.filter(({ status }) => status === 'open').sort(compareByDeadline)) {
+    groups[classifyDeadline(item.deadline)].push(item);
+  }
+  // The sort is stable, so equal deadlines stay in order of creation.
+  groups.missed.sort((first, second) => compareStrings(second.deadline, first.deadline));
+  return (['urgent', 'later', 'missed'] as const)
+    .map((group) => ({ group, items: groups[group] }))
+    .filter((section) => section.items.length > 0);
+}
+
+/** Returns one section with the most recently completed item first, or none. */
+export function buildDoneSections(items: readonly ReturnItem[]): ReturnSection[] {
+  const doneItems = items
+    .filter((item) => item.status === 'done')
+    .map((item) => ({ item, doneTime: Date.parse(item.doneAt ?? item.updatedAt) }))
+    .sort((first, second) => second.doneTime - first.doneTime)
+    .map(({ item }) => item);
+  return doneItems.length > 0 ? [{ group: 'done', items: doneItems }] : [];
+}
