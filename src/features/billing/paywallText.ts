@@ -1,0 +1,36 @@
+import { getUrgency } from '@/features/returns/deadline';
+import { FREE_OPEN_ITEM_LIMIT } from '@/features/returns/freeLimit';
+import type { ReturnItem } from '@/features/storage/returnItemSchema';
+import type { CalendarDate } from '@/lib/calendarDate';
+
+export type PaywallReason = 'limit' | 'exports' | 'reminderDays' | 'upgrade';
+
+export const PAYWALL_TEXT: Record<PaywallReason, { heading: string; explanation: string }> = {
+  limit: {
+    heading: 'Track every return',
+    explanation: `Your ${FREE_OPEN_ITEM_LIMIT} free returns are in use.`,
+  },
+  exports: {
+    heading: 'Take your list anywhere',
+    explanation: 'Export to PDF, a spreadsheet or your calendar.',
+  },
+  reminderDays: {
+    heading: 'Get reminded your way',
+    explanation: 'Choose the days your reminders arrive.',
+  },
+  upgrade: { heading: 'Get more from Keepby', explanation: 'Every return, on your own schedule.' },
+};
+
+/** Tells a user at the limit that missed returns take up free slots. Null when there are none. */
+export function describeMissedSlots(
+  items: readonly ReturnItem[],
+  today: CalendarDate,
+): string | null {
+  const missedCount = items.filter(
+    (item) => item.status === 'open' && getUrgency(item.deadline, today) === 'missed',
+  ).length;
+  if (missedCount === 0) return null;
+  return missedCount === 1
+    ? '1 missed return counts toward the limit. Mark it done to make room for free.'
+    : `${missedCount} missed returns count toward the limit. Mark them done to make room for free.`;
+}
