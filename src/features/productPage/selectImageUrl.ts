@@ -1,3 +1,5 @@
+import type { URL } from 'whatwg-url-minimum';
+
 import { findTags } from './html/findTags';
 import type { Page } from './page';
 import { parseRequestableUrl } from './parseRequestableUrl';
@@ -31,10 +33,12 @@ function isProductImage(pathname: string, title: string): boolean {
   );
 }
 
-function getBaseUrl(page: Page): string | undefined {
-  const href =
-    findTags(page.markup.slice(0, MAX_BASE_TAG_INDEX), ['<base '], 1)[0]?.attributes.href ?? '';
-  return parseRequestableUrl(href, page.url?.href)?.href;
+function resolveImageUrl(text: string, page: Page): URL | null {
+  if (text.startsWith('http')) return parseRequestableUrl(text);
+  if (text === '' || text.startsWith('#')) return null;
+  const [baseTag] = findTags(page.markup.slice(0, MAX_BASE_TAG_INDEX), ['<base '], 1);
+  const baseUrl = parseRequestableUrl(baseTag?.attributes.href ?? '', page.url?.href);
+  return parseRequestableUrl(text, baseUrl?.href);
 }
 
 /** Returns the first requestable image that is not a logo, a sprite or a tracking pixel. */
@@ -43,11 +47,9 @@ export function selectImageUrl(
   page: Page,
   title: string | null,
 ): string | null {
-  const baseUrl = getBaseUrl(page);
   for (const candidate of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
-    const text = candidate.trim().replace(/&amp;/g, '&');
-    const url = text === '' ? null : parseRequestableUrl(text, baseUrl);
-    if (url && url.href !== baseUrl && isProductImage(url.pathname, title ?? '')) return url.href;
+    const url = resolveImageUrl(candidate.trim().replace(/&amp;/g, '&'), page);
+    if (url && isProductImage(url.pathname, title ?? '')) return url.href;
   }
   return null;
 }

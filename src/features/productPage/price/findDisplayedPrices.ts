@@ -128,6 +128,7 @@ export function findDisplayedPrices(fragment: string, market: Market): Displayed
     parentContainer: HtmlElement | null,
   ): void {
     hasReachedOtherProducts = startsOtherProducts(element);
+    if (!/\d/.test(element.text) && !OTHER_PRODUCTS_HEADING_PATTERN.test(element.text)) return;
     const names = getNames(element);
     if (isSkipped(element, names)) return;
     const isContainer =

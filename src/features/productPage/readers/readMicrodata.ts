@@ -1,7 +1,7 @@
 import { findTagIndexes } from '../html/findTags';
 import type { Markup } from '../html/joinSegments';
 import { type HtmlElement, parseElement } from '../html/parseFragment';
-import { getPageSimilarity, type Page } from '../page';
+import { getPageSimilarity, isAmazonPage, type Page } from '../page';
 import { type Offer, parseOffer } from '../price/offer';
 import type { Reading } from './reading';
 
@@ -24,7 +24,7 @@ function isProductScope(markup: Markup, index: number): boolean {
 
 /** Returns the markup from each Product scope up to the next one, with its start index. */
 function splitProductScopes(markup: Markup): { index: number; markup: string }[] {
-  const indexes = findTagIndexes(markup, ['schema.org/'], MAX_TYPED_TAG_COUNT)
+  const indexes = findTagIndexes(markup, ['.org/'], MAX_TYPED_TAG_COUNT)
     .filter((index) => isProductScope(markup, index))
     .slice(0, MAX_SCOPE_COUNT);
   return indexes.map((index, position) => ({
@@ -73,10 +73,13 @@ function getMarkupAfterHeading({ markup, heading }: Page): string {
 
 /** Reads schema.org microdata from the Product scope whose name matches the page. */
 export function readMicrodata(page: Page): Reading | null {
+  // Amazon has no microdata, and its pages are the most costly to search.
+  if (isAmazonPage(page)) return null;
   const scopes = splitProductScopes(page.markup);
   if (scopes.length === 0) {
     // Some shops mark up only the price, which is unambiguous when there is one.
-    const offers = readOffers(getMarkupAfterHeading(page), page);
+    const markup = getMarkupAfterHeading(page);
+    const offers = markup.includes('itemprop=') ? readOffers(markup, page) : [];
     return new Set(offers.map(({ price }) => price)).size === 1
       ? { offers, declaresProduct: true }
       : null;
