@@ -9,6 +9,7 @@ const esmPackages = [
   'dom[^/]*',
   'uuid',
   'nanoid',
+  'plist',
 ];
 
 module.exports = {

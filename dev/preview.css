@@ -83,3 +83,8 @@ body,
   text-align: left;
   white-space: pre-line;
 }
+
+/* A phone's multi-line input grows with its text. */
+textarea {
+  field-sizing: content;
+}

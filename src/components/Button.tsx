@@ -15,7 +15,7 @@ interface ButtonColors {
   content: ColorName;
 }
 
-export const BUTTON_VARIANTS = {
+const BUTTON_VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },
   tinted: { background: 'primarySurface', content: 'primary' },
   neutral: { background: 'surfaceMuted', content: 'text' },

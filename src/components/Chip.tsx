@@ -19,13 +19,7 @@ interface ChipProps {
 export function Chip({ text, label = text, isSelected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.target}
-    >
+    <Touchable role="radio" label={label} aria-checked={isSelected} onPress={onPress}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {isSelected && <Icon name="check" size={16} color="onPrimary" />}
         <Text variant="control" color={isSelected ? 'onPrimary' : 'text'}>
@@ -52,14 +46,14 @@ export function ChipGroup({
 
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
-  target: { flexGrow: 1 },
+
   chip: {
     minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 14,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

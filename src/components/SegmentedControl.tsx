@@ -34,7 +34,13 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textMuted'} isCentered>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'primary' : 'textMuted'}
+              isCentered
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+            >
               {segment.label}
             </Text>
           </Touchable>
@@ -53,6 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg, borderRadius: radius.pill },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radius.pill },
   selected: { backgroundColor: colors.primarySurface },
 }));

@@ -66,7 +66,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.control - 2,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    // A multi-line input aligns its text to the top, so the padding centers a single line.
+    paddingTop: 15,
+    paddingBottom: 15,
     // The enclosing box draws the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,

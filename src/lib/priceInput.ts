@@ -63,7 +63,8 @@ export function parsePriceInput(
   const fractionDigits = getFractionDigits(currency);
   if (isGroupedInteger && hasFraction && fractionDigits < 3) {
     const groupedReading = integerPart + fractionPart;
-    return { error: `Did you mean ${groupedReading}? Type it without the “${separators[0]}”.` };
+    const separatorName = separators[0] === ',' ? 'comma' : 'dot';
+    return { error: `Did you mean ${groupedReading}? Type it without the ${separatorName}.` };
   }
   if (/[1-9]/.test(fractionPart.slice(fractionDigits))) {
     const limit = fractionDigits === 0 ? 'no decimals' : `at most ${fractionDigits} decimals`;

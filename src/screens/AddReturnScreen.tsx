@@ -65,12 +65,12 @@ export function AddReturnScreen({ navigation, route }: ScreenProps<'AddReturn'>)
     </>
   ) : (
     <>
-      {form.hasUnreadLink && <Button label="Continue" onPress={form.readLink} />}
-      <Button
-        label="Skip link"
-        variant={form.hasUnreadLink ? 'text' : 'tinted'}
-        onPress={form.skipLink}
-      />
+      {form.hasUnreadLink ? (
+        <Button label="Continue" onPress={form.readLink} />
+      ) : (
+        <Button label="Paste link" icon="content-paste" onPress={form.pasteLink} />
+      )}
+      <Button label="Skip link" variant="text" onPress={form.skipLink} />
     </>
   );
 
@@ -88,7 +88,11 @@ export function AddReturnScreen({ navigation, route }: ScreenProps<'AddReturn'>)
         />
       )}
       <LinkSection form={form} isSaving={isSaving} />
-      {form.showsDetails ? <DetailsSection form={form} /> : <LinkInstructions />}
+      {form.showsDetails ? (
+        <DetailsSection form={form} />
+      ) : (
+        <LinkInstructions hasLinkText={form.hasUnreadLink} />
+      )}
       {blockedAction && (
         <Dialog
           icon="file-remove-outline"

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconBadge } from '@/components/IconBadge';
@@ -21,7 +21,16 @@ export function withReturnItem<Route extends ItemRoute>(
 ): ComponentType<ScreenProps<Route>> {
   return function ItemScreen(props): ReactElement {
     const { navigation, route } = props as ScreenProps<ItemRoute>;
-    const item = useReturnItem(route.params.itemId);
+    const storedItem = useReturnItem(route.params.itemId);
+    // An item deleted on this screen stays on it while the screen slides away.
+    const [item, setItem] = useState(storedItem);
+    const isCurrent = storedItem ? item === storedItem : !item || item.id === route.params.itemId;
+    if (!isCurrent) setItem(storedItem);
+    useEffect(
+      () => navigation.addListener('focus', () => setItem(storedItem)),
+      [navigation, storedItem],
+    );
+
     if (item) return <Content key={item.id} item={item} navigation={props.navigation} />;
     return (
       <Screen header={<ScreenHeader exit="back" onExit={navigation.goBack} />}>

@@ -9,4 +9,4 @@ export const durationMs = { fast: 120, base: 220, slow: 320 } as const;
 export const PRESSED_OPACITY = 0.7;
 
 /** Below this window width, side-by-side layouts stack or shrink. */
-export const COMPACT_WIDTH = 360;
+export const COMPACT_WIDTH = 350;

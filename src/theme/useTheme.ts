@@ -11,10 +11,15 @@ export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors;
 }
 
+/** The window width divided by the system text scale: how much room the window has for text. */
+export function useTextWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
 /** True on a narrow phone, or when large text leaves as little room as on one. */
 export function useIsCompact(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < COMPACT_WIDTH;
+  return useTextWidth() < COMPACT_WIDTH;
 }
 
 /** Builds both themes' style sheets once, and returns the hook that selects one. */

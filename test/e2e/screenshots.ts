@@ -1,12 +1,12 @@
 import { type Page, test } from '@playwright/test';
 
 import { ALL_STATES, openState } from './states/allStates';
+import type { State } from './states/state';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const THEME_WAIT_MS = 200;
 const LARGE_TEXT_SCALE = 1.5;
 
 /** A browser has no system text size, so this scales what a phone would: all but icons and rings. */
@@ -29,26 +29,31 @@ function scaleText(page: Page, scale: number) {
   }, scale);
 }
 
+function captureScreen(page: Page, variant: string, state: State) {
+  return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${state.name}.png` });
+}
+
 test.use({ deviceScaleFactor: 2 });
 
-for (const viewport of VIEWPORTS) {
-  for (const state of ALL_STATES) {
+for (const state of ALL_STATES) {
+  for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
     test(`${state.name} at ${viewport.width}`, async ({ page }) => {
-      const captureScreen = (variant: string) =>
-        page.screenshot({
-          path: `${OUTPUT_DIRECTORY}/${viewport.width}-${variant}/${state.name}.png`,
-        });
       await page.setViewportSize(viewport);
       await openState(page, state);
-      await captureScreen('light');
+      await captureScreen(page, `${viewport.width}-light`, state);
       await page.emulateMedia({ colorScheme: 'dark' });
-      await page.waitForTimeout(200);
-      await captureScreen('dark');
-      // A phone switches to the compact layout at a large text size, as it does at this width.
-      if (viewport.width !== 320) return;
-      await page.emulateMedia({ colorScheme: 'light' });
-      await scaleText(page, LARGE_TEXT_SCALE);
-      await captureScreen('large-text');
+      await page.waitForTimeout(THEME_WAIT_MS);
+      await captureScreen(page, `${viewport.width}-dark`, state);
     });
   }
+
+  test(`${state.name} with large text`, async ({ page }) => {
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await openState(page, {
+      ...state,
+      params: { ...state.params, fontScale: `${LARGE_TEXT_SCALE}` },
+    });
+    await scaleText(page, LARGE_TEXT_SCALE);
+    await captureScreen(page, `${SMALL_VIEWPORT.width}-large-text`, state);
+  });
 }

@@ -35,3 +35,10 @@ export function createReturnItem({
     deadline: getDeadline(purchaseDate, windowDays),
   };
 }
+
+export function createReturnItems(
+  count: number,
+  overrides?: Parameters<typeof createReturnItem>[0],
+) {
+  return Array.from({ length: count }, () => createReturnItem(overrides));
+}

@@ -1,11 +1,7 @@
 import { PBXNativeTarget, XCBuildConfiguration, XcodeProject } from '@bacons/xcode';
+import * as plist from 'plist';
 
 import { readText, resolvePath } from './projectFiles';
-
-// plist is an ES module, which Node's own require() loads and Jest's does not.
-const plist: typeof import('plist') = process
-  .getBuiltinModule('node:module')
-  .createRequire(__filename)('plist');
 
 interface InfoPlist extends Record<string, unknown> {
   CFBundleURLTypes: { CFBundleURLSchemes: string[] }[];

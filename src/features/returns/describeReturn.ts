@@ -25,6 +25,11 @@ export function shortenTitle(title: string): string {
   return shortTitle === title ? title : `${shortTitle.trimEnd()}…`;
 }
 
+/** Drops the scheme and `www.`, for display. */
+export function shortenUrl(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/i, '');
+}
+
 export function formatDaysAgo(dayCount: number): string {
   return dayCount === 1 ? 'Yesterday' : `${dayCount} days ago`;
 }

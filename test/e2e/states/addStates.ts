@@ -113,7 +113,7 @@ export const ADD_STATES: State[] = [
       await fillField(page, 'Price', '1.299');
       await tapButtons(page, 'Save return');
     },
-    expectedText: 'Check 3 fields',
+    expectedText: '3 marked fields',
   },
   {
     name: 'add-date-sheet',
@@ -125,7 +125,7 @@ export const ADD_STATES: State[] = [
     name: 'add-custom-date',
     reach: async (page) => {
       await openCustomWindow(page);
-      await getControl(page, 'Return-by date', 'tab').click();
+      await getControl(page, 'By date', 'tab').click();
     },
     expectedText: 'February 2027',
   },

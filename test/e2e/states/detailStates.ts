@@ -117,7 +117,7 @@ export const DETAIL_STATES: State[] = [
   {
     name: 'receipt-only-date',
     reach: recognizeReceipt({ result: '11/14/2026 14:32' }),
-    expectedText: 'not found on the receipt',
+    expectedText: 'Store · not found',
   },
   {
     name: 'receipt-nothing-found',

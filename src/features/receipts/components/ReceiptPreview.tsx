@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { useReceiptUri } from '../useReceipt';
 
-const WINDOW_HEIGHT_FRACTION = 0.3;
+const WINDOW_HEIGHT_FRACTION = 0.26;
 
 export function ReceiptPreview({
   item,
@@ -23,15 +23,24 @@ export function ReceiptPreview({
   return (
     <View style={[styles.frame, { height }]}>
       {uri !== null && (
-        <Image
-          accessible
-          accessibilityLabel="Receipt photo"
-          source={{ uri }}
-          resizeMode="contain"
-          resizeMethod="resize"
-          accessibilityIgnoresInvertColors
-          style={styles.photo}
-        />
+        <>
+          <Image
+            source={{ uri }}
+            blurRadius={24}
+            resizeMethod="resize"
+            accessibilityIgnoresInvertColors
+            style={styles.backdrop}
+          />
+          <Image
+            accessible
+            accessibilityLabel="Receipt photo"
+            source={{ uri }}
+            resizeMode="contain"
+            resizeMethod="resize"
+            accessibilityIgnoresInvertColors
+            style={styles.photo}
+          />
+        </>
       )}
       <Button
         label="Retake"
@@ -47,6 +56,7 @@ export function ReceiptPreview({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', borderRadius: radius.panel, backgroundColor: colors.border },
+  backdrop: { position: 'absolute', top: -60, right: -60, bottom: -60, left: -60 },
   photo: { flex: 1 },
   retake: { position: 'absolute', right: spacing.md, bottom: 6 },
 }));

@@ -22,7 +22,7 @@ function describeChange(
   newValue: string,
 ): string {
   if (newValue !== oldValue) return oldValue === '' ? label : `${label} · was ${oldValue}`;
-  return `${label} · ${isFound ? 'same as before' : 'not found on the receipt'}`;
+  return `${label} · ${isFound ? 'same as before' : 'not found'}`;
 }
 
 function describeShift(dayCount: number): string {
@@ -82,8 +82,8 @@ export function ReceiptSuggestions({
         {store && store.id !== item.storeId && store.windowDays !== item.windowDays && (
           <ToggleRow
             icon="timer-sand"
-            title={`Use ${store.name}’s ${store.windowDays}-day window`}
-            subtitle={`Instead of ${formatCount(item.windowDays, 'day')}`}
+            title={`Change window to ${formatCount(store.windowDays, 'day')}`}
+            subtitle={`Usual at ${store.name} · was ${item.windowDays}`}
             isOn={fields.windowDays === store.windowDays}
             onChange={(isOn) =>
               review.edit({ windowDays: isOn ? store.windowDays : item.windowDays })

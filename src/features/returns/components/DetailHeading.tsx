@@ -13,9 +13,9 @@ import { useIsCompact } from '@/theme/useTheme';
 
 import { ReturnThumbnail } from './Thumbnail';
 
-/** Title lengths above which the type steps down, so that the countdown stays in view. */
+// A longer title gets smaller type and then the full width, so the countdown stays in view.
 const MEDIUM_TITLE_LENGTH = 28;
-const LONG_TITLE_LENGTH = 70;
+const LONG_TITLE_LENGTH = 60;
 
 interface DetailHeadingProps {
   item: ReturnItem;
@@ -33,42 +33,48 @@ export function DetailHeading({ item, onEditTitle }: DetailHeadingProps): ReactE
     },
   );
   const shortTitleVariant = isCompact || title.length > MEDIUM_TITLE_LENGTH ? 'title' : 'heading';
-  const isLongTitle = title.length > LONG_TITLE_LENGTH;
+  const isLongTitle = title.length > (isCompact ? MEDIUM_TITLE_LENGTH : LONG_TITLE_LENGTH);
+  const titleText = (
+    <Text accessibilityRole="header" variant={isLongTitle ? 'cardTitle' : shortTitleVariant}>
+      {title}
+    </Text>
+  );
   return (
-    <View style={[styles.heading, isLongTitle && styles.topAligned]}>
-      <ReturnThumbnail item={item} size={isCompact ? size.touchTarget + spacing.sm : 76} />
-      <View style={styles.text}>
-        <Text accessibilityRole="header" variant={isLongTitle ? 'bodyStrong' : shortTitleVariant}>
-          {title}
-        </Text>
-        {url !== null && (
-          <Touchable
-            role="link"
-            label="Open product page"
-            onPress={() => opening.mutate(url)}
-            style={styles.link}
-          >
-            <Text variant="control" color="primary" style={styles.linkText}>
-              Open product page
-            </Text>
-            <Icon name="open-in-new" size={15} color="primary" />
-          </Touchable>
-        )}
+    <>
+      <View style={styles.heading}>
+        <ReturnThumbnail item={item} size={isCompact ? size.touchTarget + spacing.sm : 76} />
+        <View style={styles.text}>
+          {!isLongTitle && titleText}
+          {url !== null && (
+            <Touchable
+              role="link"
+              label="Open product page"
+              onPress={() => opening.mutate(url)}
+              style={styles.link}
+            >
+              <Text variant="control" color="primary" style={styles.linkText}>
+                Open product page
+              </Text>
+              <Icon name="open-in-new" size={15} color="primary" />
+            </Touchable>
+          )}
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit item name"
+          color="textMuted"
+          onPress={onEditTitle}
+          isPlain
+        />
       </View>
-      <IconButton
-        icon="pencil-outline"
-        label="Edit item name"
-        color="textMuted"
-        onPress={onEditTitle}
-        isPlain
-      />
-    </View>
+      {isLongTitle && titleText}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
-  topAligned: { alignItems: 'flex-start' },
+
   text: { flex: 1, marginLeft: spacing.md },
   // The negative margins keep the 48 dp target from spreading the two lines apart.
   link: {
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.xs,
+    paddingVertical: 14,
     marginTop: -10,
     marginBottom: -14,
   },

@@ -11,7 +11,7 @@ import { formatNearbyDate } from '@/lib/formatDate';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
 import { PRESSED_OPACITY, radius, size, spacing } from '@/theme/metrics';
-import { createThemedStyles, useIsCompact } from '@/theme/useTheme';
+import { createThemedStyles, useIsCompact, useTextWidth } from '@/theme/useTheme';
 
 import { getDaysLeft, getUrgency } from '../deadline';
 import {
@@ -23,6 +23,9 @@ import {
 } from '../describeReturn';
 import { CountdownRing } from './CountdownRing';
 import { ReturnThumbnail } from './Thumbnail';
+
+/** With very large text, the words need the thumbnail's space. */
+const MIN_WIDTH_FOR_THUMBNAIL = 280;
 
 interface ReturnCardProps {
   item: ReturnItem;
@@ -39,6 +42,7 @@ export function ReturnCard({
 }: ReturnCardProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const hasRoomForThumbnail = useTextWidth() >= MIN_WIDTH_FOR_THUMBNAIL;
   const { clock } = useServices();
   const locale = useLocale();
   const today = useToday();
@@ -87,9 +91,15 @@ export function ReturnCard({
         <View
           style={[styles.content, isCompact && styles.compactContent, pressed && styles.pressed]}
         >
-          <View style={group === 'missed' && styles.fadedThumbnail}>
-            <ReturnThumbnail item={item} size={isCompact ? size.touchTarget : size.thumbnail} />
-          </View>
+          {hasRoomForThumbnail && (
+            <View style={group === 'missed' && styles.fadedThumbnail}>
+              {' '}
+              <ReturnThumbnail
+                item={item}
+                size={isCompact ? size.touchTarget : size.thumbnail}
+              />{' '}
+            </View>
+          )}
           <View style={styles.text}>
             <View style={styles.storeLine}>
               {item.storeName !== '' && (
@@ -103,8 +113,8 @@ export function ReturnCard({
                 </Text>
               )}
               {price !== null && (
-                <Text variant="caption" color="textMuted">
-                  {item.storeName === '' ? price : `\u00a0· ${price}`}
+                <Text variant="caption" color="textMuted" style={styles.price}>
+                  {item.storeName === '' ? price : `\u00a0·\u00a0${price}`}
                 </Text>
               )}
             </View>
@@ -156,5 +166,6 @@ const useStyles = createThemedStyles((colors) => ({
   text: { flex: 1, gap: 1 },
   storeLine: { flexDirection: 'row' },
   store: { flexShrink: 1 },
+  price: { flexShrink: 0, maxWidth: '100%' },
   missedStatus: { alignItems: 'center', gap: spacing.xs },
 }));

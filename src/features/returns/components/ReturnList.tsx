@@ -63,6 +63,7 @@ export function ReturnList({
       keyExtractor={getRowKey}
       renderItem={renderRow}
       itemLayoutAnimation={ROW_TRANSITION}
+      skipEnteringExitingAnimations
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

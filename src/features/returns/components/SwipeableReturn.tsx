@@ -4,12 +4,15 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { FadeOut } from 'react-native-reanimated';
 
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
-import { radius, spacing } from '@/theme/metrics';
+import { durationMs, radius, spacing } from '@/theme/metrics';
 
 import { ReturnCard } from './ReturnCard';
 import { SWIPE_THRESHOLD, SwipeAction } from './SwipeAction';
+
+const CARD_EXIT = FadeOut.duration(durationMs.fast);
 
 /** Each handler must keep its identity between renders. */
 export interface ReturnHandlers {
@@ -48,36 +51,38 @@ export const SwipeableReturn = memo(function SwipeableReturn({
   }
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeable}
-      leftThreshold={SWIPE_THRESHOLD}
-      rightThreshold={SWIPE_THRESHOLD}
-      onSwipeableWillOpen={handleSwipe}
-      renderLeftActions={(_progress, translation) => (
-        <SwipeAction
-          label={isDone ? 'Reopen' : 'Done'}
-          icon={isDone ? 'restore' : 'check'}
-          direction={1}
-          translation={translation}
+    <Animated.View exiting={CARD_EXIT}>
+      <ReanimatedSwipeable
+        ref={swipeable}
+        leftThreshold={SWIPE_THRESHOLD}
+        rightThreshold={SWIPE_THRESHOLD}
+        onSwipeableWillOpen={handleSwipe}
+        renderLeftActions={(_progress, translation) => (
+          <SwipeAction
+            label={isDone ? 'Reopen' : 'Done'}
+            icon={isDone ? 'restore' : 'check'}
+            direction={1}
+            translation={translation}
+          />
+        )}
+        renderRightActions={(_progress, translation) => (
+          <SwipeAction
+            label="Delete"
+            icon="trash-can-outline"
+            direction={-1}
+            translation={translation}
+          />
+        )}
+        containerStyle={styles.container}
+      >
+        <ReturnCard
+          item={item}
+          onOpen={() => handlers.onOpen(item)}
+          onToggleStatus={() => handlers.onToggleStatus(item)}
+          onDelete={() => handlers.onDelete(item)}
         />
-      )}
-      renderRightActions={(_progress, translation) => (
-        <SwipeAction
-          label="Delete"
-          icon="trash-can-outline"
-          direction={-1}
-          translation={translation}
-        />
-      )}
-      containerStyle={styles.container}
-    >
-      <ReturnCard
-        item={item}
-        onOpen={() => handlers.onOpen(item)}
-        onToggleStatus={() => handlers.onToggleStatus(item)}
-        onDelete={() => handlers.onDelete(item)}
-      />
-    </ReanimatedSwipeable>
+      </ReanimatedSwipeable>
+    </Animated.View>
   );
 }, arePropsEqual);
 

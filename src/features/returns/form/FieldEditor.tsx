@@ -81,7 +81,7 @@ export function FieldEditor({
           title="Edit item"
           initialText={fields.title}
           parse={parseTitle}
-          renderField={(fieldProps) => <TitleField {...fieldProps} multiline />}
+          renderField={(fieldProps) => <TitleField {...fieldProps} />}
           onSave={(title) => onSave({ title })}
         />
       );

@@ -6,7 +6,7 @@ import { formatDate } from '@/lib/formatDate';
 import { formatCount } from '@/lib/text';
 import { useLocale } from '@/services/ServicesContext';
 
-import { formatItemPrice } from '../describeReturn';
+import { formatItemPrice, shortenUrl } from '../describeReturn';
 import type { ReturnFields } from '../returnActions';
 import type { EditableField } from './FieldEditor';
 
@@ -17,7 +17,7 @@ interface FieldRowsProps {
 
 export function FieldRows({ fields, onEdit }: FieldRowsProps): ReactElement {
   const locale = useLocale();
-  const shortLink = fields.url?.replace(/^https?:\/\/(www\.)?|[?#].*$/gi, '') ?? null;
+
   return (
     <ListGroup>
       <ValueRow label="Store" value={fields.storeName || null} onPress={() => onEdit('store')} />
@@ -36,7 +36,11 @@ export function FieldRows({ fields, onEdit }: FieldRowsProps): ReactElement {
         value={formatCount(fields.windowDays, 'day')}
         onPress={() => onEdit('window')}
       />
-      <ValueRow label="Link" value={shortLink} onPress={() => onEdit('link')} />
+      <ValueRow
+        label="Link"
+        value={fields.url && shortenUrl(fields.url)}
+        onPress={() => onEdit('link')}
+      />
     </ListGroup>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/ListGroup';
 import { InfoRow } from '@/components/ListRow';
 
-export function LinkInstructions(): ReactElement {
+export function LinkInstructions({ hasLinkText }: { hasLinkText: boolean }): ReactElement {
   return (
     <ListGroup title="How it works">
       <InfoRow
@@ -12,9 +12,9 @@ export function LinkInstructions(): ReactElement {
         subtitle="From the store’s app or website"
       />
       <InfoRow
-        icon="content-paste"
-        title="Tap Paste"
-        subtitle="Keepby fills in the item, price and return window"
+        icon="auto-fix"
+        title={hasLinkText ? 'Tap Continue' : 'Paste it here'}
+        subtitle="We fill in the item, price and window"
       />
       <InfoRow
         icon="bell-outline"

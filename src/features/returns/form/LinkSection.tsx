@@ -3,10 +3,11 @@ import { type ReactElement, useMemo } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { isSameProductLink } from '@/features/productPage/isSameProductLink';
+
 import { useStoredData } from '@/features/storage/useStoredData';
 
 import { shortenTitle } from '../describeReturn';
+import { findOpenDuplicate } from '../findOpenDuplicate';
 import { LinkField } from './TextFields';
 import type { AddForm } from './useAddForm';
 import type { ProductLinkState } from './useProductLink';
@@ -26,7 +27,7 @@ function ReadStatusBanner({ status, details, retry }: ProductLinkState): ReactEl
     case 'partial':
       return (
         <Banner
-          message={`The page didn’t show a ${details?.title === null ? 'name' : 'price'}. You can add it below.`}
+          message={`The page didn’t show a ${details?.title === null ? 'name' : 'price'}. Add it below.`}
         />
       );
     default:
@@ -43,14 +44,7 @@ interface LinkSectionProps {
 export function LinkSection({ form, isSaving }: LinkSectionProps): ReactElement {
   const { items } = useStoredData();
   const url = form.productLink.details?.url;
-  const duplicate = useMemo(
-    () =>
-      url &&
-      items.find(
-        (item) => item.status === 'open' && item.url !== null && isSameProductLink(item.url, url),
-      ),
-    [items, url],
-  );
+  const duplicate = useMemo(() => url && findOpenDuplicate(items, url), [items, url]);
   const offersRead = form.hasUnreadLink && form.errors.linkText === undefined;
   return (
     <>

@@ -33,6 +33,7 @@ export function TitleField(props: FieldProps): ReactElement {
     <TextField
       label="Item"
       placeholder="What did you buy?"
+      multiline
       submitBehavior="blurAndSubmit"
       {...props}
     />

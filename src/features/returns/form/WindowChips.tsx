@@ -29,7 +29,7 @@ export function WindowChips({
   );
   const isCustom = value !== null && !options.includes(value);
   // Only one chip spells out the unit, so that the row fits on one line.
-  const optionWithUnit = value ?? options[0];
+  const optionWithUnit = value === null || (isCustom && !onChooseCustom) ? options[0] : value;
   return (
     <ChipGroup label="Return window">
       {options.map((windowDays) => (

@@ -19,8 +19,8 @@ import { parseWindowDays } from './fieldParsers';
 import { StorePolicy, WindowChips } from './WindowChips';
 
 const MODES = [
-  { value: 'days', label: 'Days' },
-  { value: 'date', label: 'Return-by date' },
+  { value: 'days', label: 'By days' },
+  { value: 'date', label: 'By date' },
 ] as const;
 
 interface WindowSheetProps {

@@ -3,11 +3,12 @@ import { v4 as createUuid } from 'uuid';
 
 import { parseProductLink } from '@/features/productPage/parseProductLink';
 import { useActionMutation } from '@/features/storage/useActionMutation';
-import { formatCount } from '@/lib/text';
+
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
 import type { StorePreset } from '@/services/storePreset';
 
+import { shortenUrl } from '../describeReturn';
 import type { NewReturn } from '../returnActions';
 import { buildDraft, type Draft, type DraftErrors, validateDraft } from './draft';
 import { INVALID_LINK_MESSAGE } from './fieldParsers';
@@ -60,7 +61,7 @@ export function useAddForm(initialLinkText: string): AddForm {
 
   function submitLinkText(text: string): void {
     const url = parseProductLink(text)?.url;
-    edit({ linkText: url ?? text });
+    edit({ linkText: url === undefined ? text : shortenUrl(url) });
     setLinkError(url === undefined ? INVALID_LINK_MESSAGE : undefined);
     if (url === undefined) return;
     if (url !== link?.url) productLink.submitLink({ url, text });
@@ -91,12 +92,17 @@ export function useAddForm(initialLinkText: string): AddForm {
     setShowsDetails(true);
   }
 
-  const { fields, errors } = validateDraft(draft, environment);
+  // The field shows the submitted link in short form, so its full URL is what gets saved.
+  const showsSubmittedLink = link !== null && draft.linkText === shortenUrl(link.url);
+  const { fields, errors } = validateDraft(
+    showsSubmittedLink ? { ...draft, linkText: '' } : draft,
+    environment,
+  );
 
   function submit(): NewReturn | null {
     setShowsErrors(true);
     if (!fields) return null;
-    const url = details && fields.url === link?.url ? details.url : fields.url;
+    const url = showsSubmittedLink && details ? details.url : fields.url;
     return { ...fields, id, url, storeId: store?.id ?? null, imageUrl: details?.imageUrl ?? null };
   }
 
@@ -105,13 +111,15 @@ export function useAddForm(initialLinkText: string): AddForm {
   return {
     draft,
     errorSummary:
-      errorCount > 0 ? `Check ${formatCount(errorCount, 'field')} above, then save.` : undefined,
+      errorCount > 0
+        ? `Fix the ${errorCount === 1 ? 'marked field' : `${errorCount} marked fields`}, then save.`
+        : undefined,
     store,
     errors: { ...visibleErrors, linkText: linkError ?? visibleErrors.linkText },
     productLink,
     showsDetails,
     hasChanges: draft.linkText !== '' || link !== null || Object.keys(edits).length > 1,
-    hasUnreadLink: draft.linkText.trim() !== '' && draft.linkText !== link?.url,
+    hasUnreadLink: draft.linkText.trim() !== '' && !showsSubmittedLink,
     edit,
     changeLinkText,
     pasteLink: () => pasting.mutate(),
