@@ -8,6 +8,10 @@ import { memoize } from '@/lib/memoize';
 // RFC 5545 allows 75 octets a line, and the library does not count a folded line's leading space.
 ICAL.foldLength = 74;
 
+const CALENDAR_START =
+  'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Keepby//Return deadlines//EN\r\n';
+const CALENDAR_END = 'END:VCALENDAR\r\n';
+
 /** iCalendar text cannot hold control characters, and the library escapes only `\n`. */
 function replaceControlCharacters(text: string): string {
   return text.replace(/\p{Cc}+/gu, ' ');
@@ -18,7 +22,7 @@ export function buildCalendar(items: readonly ReturnItem[], now: Date, locale = 
   const timestamp = `${now.toISOString().slice(0, 19)}Z`;
   const getNextDate = memoize((date: string) => addCalendarDays(date, 1));
 
-  // Components are written as jCal (RFC 7265): [name, properties, subcomponents].
+  // Events are jCal (RFC 7265), serialized one at a time so that no large tree stays in memory.
   const events = items
     .filter((item) => item.status === 'open')
     .map((item) => {
@@ -32,11 +36,7 @@ export function buildCalendar(items: readonly ReturnItem[], now: Date, locale = 
         ['description', {}, 'text', descriptionLines.map(replaceControlCharacters).join('\n')],
         ['transp', {}, 'text', 'TRANSPARENT'],
       ];
-      return ['vevent', properties, []];
+      return ICAL.stringify(['vevent', properties, []]);
     });
-  const calendarProperties = [
-    ['version', {}, 'text', '2.0'],
-    ['prodid', {}, 'text', '-//Keepby//Return deadlines//EN'],
-  ];
-  return ICAL.stringify(['vcalendar', calendarProperties, events]);
+  return `${CALENDAR_START}${events.join('')}${CALENDAR_END}`;
 }

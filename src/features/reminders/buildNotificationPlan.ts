@@ -1,5 +1,5 @@
 import { URGENT_DAY_COUNT } from '@/features/returns/deadline';
-import { compareByDeadline } from '@/features/returns/sections';
+import { sortByDeadline } from '@/features/returns/sections';
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import type { Settings } from '@/features/storage/settingsSchema';
 import type { CalendarDate } from '@/lib/calendarDate';
@@ -115,9 +115,9 @@ export function buildNotificationPlan({
   capacity = MAX_PENDING_COUNT,
 }: PlanInput): PlannedNotification[] {
   const mornings = createMornings(now, timeZone);
-  const openItems = items
-    .filter((item) => item.status === 'open' && item.deadline >= mornings.today)
-    .sort(compareByDeadline);
+  const openItems = sortByDeadline(
+    items.filter((item) => item.status === 'open' && item.deadline >= mornings.today),
+  );
   const reminderSlots = settings.remindersEnabled
     ? groupByMorning(openItems, (item) =>
         listReminderIndexes(item, settings.reminderDays, mornings),

@@ -29,7 +29,8 @@ function recordSchedule(
 ): Promise<void> {
   const idsByItemId = new Map<string, string[]>();
   for (const { id, itemIds } of scheduled.filter(({ kind }) => kind === 'reminder')) {
-    for (const itemId of itemIds) idsByItemId.set(itemId, [...(idsByItemId.get(itemId) ?? []), id]);
+    for (const itemId of itemIds)
+      idsByItemId.set(itemId, (idsByItemId.get(itemId) ?? []).concat(id));
   }
   const lastSummaryScheduledFor =
     scheduled.filter(({ kind }) => kind === 'summary').at(-1)?.localDate ?? null;

@@ -1,11 +1,12 @@
-import { isSameProductLink } from '@/features/productPage/isSameProductLink';
+import { getProductKey } from '@/features/productPage/getProductKey';
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 
 export function findOpenDuplicate(
   items: readonly ReturnItem[],
   url: string,
 ): ReturnItem | undefined {
+  const productKey = getProductKey(url);
   return items.find(
-    (item) => item.status === 'open' && item.url !== null && isSameProductLink(item.url, url),
+    (item) => item.status === 'open' && item.url !== null && getProductKey(item.url) === productKey,
   );
 }

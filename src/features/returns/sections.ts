@@ -10,11 +10,18 @@ export interface ReturnSection {
 }
 
 /** Earliest deadline first; equal deadlines in order of creation. */
-export function compareByDeadline(first: ReturnItem, second: ReturnItem): number {
-  return (
-    compareStrings(first.deadline, second.deadline) ||
-    Date.parse(first.createdAt) - Date.parse(second.createdAt)
-  );
+export function sortByDeadline(items: readonly ReturnItem[]): ReturnItem[] {
+  return items
+    .map((item) => ({
+      item,
+      deadlineTime: Date.parse(item.deadline),
+      createdTime: Date.parse(item.createdAt),
+    }))
+    .sort(
+      (first, second) =>
+        first.deadlineTime - second.deadlineTime || first.createdTime - second.createdTime,
+    )
+    .map(({ item }) => item);
 }
 
 /** Returns the non-empty groups of open items, in the order Urgent, Later, Missed. */
@@ -24,7 +31,7 @@ export function buildOpenSections(
 ): ReturnSection[] {
   const classifyDeadline = createUrgencyClassifier(today);
   const groups: Record<Urgency, ReturnItem[]> = { urgent: [], later: [], missed: [] };
-  for (const item of items.filter(({ status }) => status === 'open').sort(compareByDeadline)) {
+  for (const item of sortByDeadline(items.filter(({ status }) => status === 'open'))) {
     groups[classifyDeadline(item.deadline)].push(item);
   }
   // The sort is stable, so equal deadlines stay in order of creation.

@@ -20,8 +20,11 @@ function isTrackingParameter(name: string): boolean {
   return TRACKING_PARAMETERS.has(name) || TRACKING_PREFIX_PATTERN.test(name);
 }
 
-/** Returns a string that is equal for two links to the same product and variant. */
-function getProductKey(link: string): string | null {
+/**
+ * Returns a string that is equal for two links to the same product and variant. Ignores the scheme,
+ * device subdomains, fragments, tracking parameters and parameter order.
+ */
+export function getProductKey(link: string): string | null {
   const url = URL.parse(link);
   if (!url) return null;
 
@@ -36,10 +39,4 @@ function getProductKey(link: string): string | null {
     .map(([name, value]) => `${name}=${value}`)
     .sort();
   return JSON.stringify([hostname, url.port, path, parameters]);
-}
-
-/** Ignores the scheme, device subdomains, fragments, tracking parameters and parameter order. */
-export function isSameProductLink(firstUrl: string, secondUrl: string): boolean {
-  const firstKey = getProductKey(firstUrl);
-  return firstKey !== null && firstKey === getProductKey(secondUrl);
 }
