@@ -19,7 +19,8 @@ export async function flushTasks() {
 
 export async function renderApp(services: FakeServices) {
   jest.useFakeTimers();
-  render(<App services={services} />);
+  // A phone throws on a string outside <Text>; the browser only logs it.
+  render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
   await flushTasks();
   return services;
 }

@@ -23,6 +23,7 @@ const FIELD_NAMES: Record<PropertyKey, string | undefined> = {
 } satisfies Partial<Record<keyof ReturnItem, string>>;
 
 function describeInvalidField([section, index, field = '']: readonly PropertyKey[]): string {
+  if (section === 'formatVersion') return 'The format number in this backup is invalid.';
   if (section === 'settings') return 'The settings in this backup are missing or invalid.';
   if (section === 'exportedAt') return 'The export date in this backup is missing or invalid.';
   if (typeof index !== 'number') return 'The list of returns in this backup is missing or invalid.';

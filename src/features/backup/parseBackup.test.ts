@@ -44,6 +44,8 @@ test.each([
   ['a CSV file', 'title,store', /isn’t a Keepby backup/],
   ['other JSON', '{"name":"package"}', /isn’t a Keepby backup/],
   ['an unknown version', '{"formatVersion":2}', /uses format 2/],
+  ['a quoted version', JSON.stringify({ ...backup, formatVersion: '1' }), /format number/],
+  ['UTF-16', Buffer.from('{}', 'utf16le').toString(), /save it again as UTF-8/],
   ['an oversized file', ' '.repeat(20 * 1024 * 1024 + 1), /up to 20 MB/],
   ['missing items', JSON.stringify({ ...backup, items: undefined }), /list of returns/],
   [

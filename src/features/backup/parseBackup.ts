@@ -33,6 +33,8 @@ function parseJson(text: string): unknown {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
   if (json === '') throw new BackupError({ kind: 'empty' }, 'text is empty');
+  // ASCII text saved as UTF-16 without a byte-order mark decodes as UTF-8 with NUL characters.
+  if (json.includes('\0')) throw new BackupError({ kind: 'notUtf8' }, 'text contains NUL');
   if (!json.startsWith('{'))
     throw new BackupError({ kind: 'notBackup' }, 'text is not a JSON object');
   try {
@@ -51,11 +53,10 @@ export function parseBackup(text: string): BackupFile {
   const version = versionedSchema.safeParse(json).data?.formatVersion;
   if (version === undefined)
     throw new BackupError({ kind: 'notBackup' }, 'formatVersion is missing');
-  if (version !== BACKUP_FORMAT_VERSION) {
-    const versionText = JSON.stringify(version).slice(0, 20);
+  if (typeof version === 'number' && version !== BACKUP_FORMAT_VERSION) {
     throw new BackupError(
-      { kind: 'unknownVersion', version: versionText },
-      `formatVersion must be ${BACKUP_FORMAT_VERSION}, received ${versionText}`,
+      { kind: 'unknownVersion', version },
+      `formatVersion must be ${BACKUP_FORMAT_VERSION}, received ${version}`,
     );
   }
 

@@ -93,11 +93,7 @@ export function ReturnCard({
         >
           {hasRoomForThumbnail && (
             <View style={group === 'missed' && styles.fadedThumbnail}>
-              {' '}
-              <ReturnThumbnail
-                item={item}
-                size={isCompact ? size.touchTarget : size.thumbnail}
-              />{' '}
+              <ReturnThumbnail item={item} size={isCompact ? size.touchTarget : size.thumbnail} />
             </View>
           )}
           <View style={styles.text}>
