@@ -36,7 +36,7 @@ async function startApp(seedData?: Parameters<typeof createSeededServices>[0]) {
 /** Holds the next page response until the returned function is called. */
 function delayNextPage({ http }: Awaited<ReturnType<typeof startApp>>) {
   const { getPage } = http;
-  let releaseResponse = () => undefined as void;
+  let releaseResponse: () => void = () => undefined;
   jest
     .spyOn(http, 'getPage')
     .mockImplementationOnce(

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { XMLParser } from 'fast-xml-parser';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** Output directories that exist on a machine that has built the app. */
 const GENERATED_DIRECTORIES = ['build', 'Pods', '.cxx', '.gradle'];

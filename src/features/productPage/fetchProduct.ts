@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { extractProduct, type ProductDetails } from './extractProduct';
-import { parseProductLink } from './parseProductLink';
+import { parseRequestableUrl } from './parseRequestableUrl';
 
 export const FETCH_TIMEOUT_MS = 10_000;
 const MAX_PAGE_BYTES = 8 * 1024 * 1024;
@@ -25,7 +25,7 @@ export async function fetchProduct(
     maxBytes: MAX_PAGE_BYTES,
     signal,
   });
-  const finalUrl = parseProductLink(response.finalUrl)?.url;
+  const finalUrl = parseRequestableUrl(response.finalUrl)?.href;
   if (finalUrl === undefined) return { product: null, finalUrl: url };
   const isSuccessful = response.status >= 200 && response.status < 300;
   return { product: isSuccessful ? extractProduct(response.html, finalUrl) : null, finalUrl };

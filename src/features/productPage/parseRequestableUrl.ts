@@ -1,6 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 
-const MAX_URL_LENGTH = 4096;
+export const MAX_URL_LENGTH = 4096;
 const LABEL_PATTERN = /^[a-z0-9_-]{1,63}$/;
 const TOP_LEVEL_DOMAIN_PATTERN = /^(?:[a-z]{2,}|xn--[a-z0-9-]+)$/;
 const PRIVATE_TOP_LEVEL_DOMAINS = ['local', 'localhost', 'localdomain', 'internal', 'lan', 'arpa'];

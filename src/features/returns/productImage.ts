@@ -1,5 +1,5 @@
 import { FETCH_TIMEOUT_MS } from '@/features/productPage/fetchProduct';
-import { parseProductLink } from '@/features/productPage/parseProductLink';
+import { parseRequestableUrl } from '@/features/productPage/parseRequestableUrl';
 import type { ActionContext } from '@/features/storage/actionContext';
 import { createTemporaryFile, getProductImageFile } from '@/features/storage/filePaths';
 import type { FileLocation } from '@/services/files';
@@ -11,10 +11,10 @@ export async function downloadProductImage(
   { http }: ActionContext,
   imageUrl: string,
 ): Promise<FileLocation> {
-  const link = parseProductLink(imageUrl);
-  if (!link) throw new Error('imageUrl is not a requestable link');
+  const url = parseRequestableUrl(imageUrl);
+  if (!url) throw new Error('imageUrl is not a requestable link');
   const file = createTemporaryFile('product.jpg');
-  await http.downloadImage(link.url, file, {
+  await http.downloadImage(url.href, file, {
     timeoutMs: FETCH_TIMEOUT_MS,
     maxBytes: MAX_IMAGE_BYTES,
   });

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { MAX_URL_LENGTH } from '@/features/productPage/parseRequestableUrl';
 import { MAX_PRICE } from '@/lib/money';
 import { countCodePoints } from '@/lib/text';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_STORE_NAME_LENGTH = 253;
-export const MAX_URL_LENGTH = 4096;
+
 export const MAX_WINDOW_DAYS = 365;
 export const MIN_PURCHASE_DATE = '2000-01-01';
 const MAX_PURCHASE_DATE = '2999-12-31';
