@@ -1,11 +1,12 @@
 /**
  * Renders assets/brand/mark.svg to every PNG icon of both native projects.
- * Usage: npm run icons -- <path of a Chromium executable>
  */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './findChromium';
 
 interface Icon {
   filePath: string;
@@ -58,9 +59,9 @@ function listAndroidLegacyIcons(): Icon[] {
   });
 }
 
-async function renderIcons(icons: Icon[], executablePath: string | undefined): Promise<void> {
+async function renderIcons(icons: Icon[]): Promise<void> {
   const markSvg = readFileSync(path.join(ROOT_DIRECTORY, 'assets/brand/mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { filePath, sizePx, cornerRadiusPercent } of icons) {
@@ -74,7 +75,4 @@ async function renderIcons(icons: Icon[], executablePath: string | undefined): P
   }
 }
 
-void renderIcons(
-  [...listIosAppIcons(), ...listIosLaunchLogos(), ...listAndroidLegacyIcons()],
-  process.argv[2],
-);
+void renderIcons([...listIosAppIcons(), ...listIosLaunchLogos(), ...listAndroidLegacyIcons()]);

@@ -91,11 +91,11 @@ describe('notification press', () => {
     expect(screen.getByText('This return is gone')).toBeOnTheScreen();
   });
 
-  test('opens the list for a summary', async () => {
+  test.each(['summary', 'merged'])('opens the list for a %s notification', async (kind) => {
     const { scheduler } = await renderApp(createServices());
     await pressControl('Done', 'tab');
     await pressButtons('Settings');
-    await emitEvent(() => scheduler.pressNotification('summary:2027-01-11'));
+    await emitEvent(() => scheduler.pressNotification(`${kind}:2027-01-11`));
     expect(listCardLabels()).toHaveLength(1);
   });
 });

@@ -16,11 +16,11 @@ test.each([
   ['US$ 12.50', 'en-US', 12.5],
   ['12.50 USD', 'en-US', 12.5],
   ['1.299', 'de-DE', 1299],
-  ['1.299,00 €', 'de-DE', 1299],
+  ['1.299,00 $', 'de-DE', 1299],
   ['12.50', 'de-DE', 12.5],
   ['1\u202f299,5', 'fr-FR', 1299.5],
   ['1’299.50', 'de-CH', 1299.5],
-  ['Rs. 1,29,999', 'en-IN', 129999],
+  ['1,29,999', 'en-IN', 129999],
   ['١٢٫٥', 'ar-EG', 12.5],
   ['', 'en-US', null],
 ])('reads %j in %s', (text, locale, expected) => {
@@ -55,6 +55,19 @@ test.each([
   ['1000000000', 'USD', 'That price is too large'],
 ])('names the limit that %j %s exceeds', (text, currency, expected) => {
   expect(parsePriceInput(text, currency, 'en-US').error).toBe(expected);
+});
+
+test.each([
+  ['€120', 'EUR', 'en-US'],
+  ['$120', 'CAD', 'en-US'],
+  ['120 kr.', 'SEK', 'sv-SE'],
+  ['usd 120', 'USD', 'de-DE'],
+])('accepts %j as %s in %s', (text, currency, locale) => {
+  expect(parsePriceInput(text, currency, locale)).toEqual({ value: 120 });
+});
+
+test.each(['€120', '50¢', '120 CAD', 'CA$120'])('refuses %j as USD', (text) => {
+  expect(parsePriceInput(text, 'USD', 'en-US').error).toMatch(/change the currency from USD$/);
 });
 
 test('reads three decimals for KWD', () => {

@@ -1,11 +1,13 @@
 import { memoize } from './memoize';
-import { getFractionDigits, MAX_PRICE } from './money';
+import { formatMoney, getFractionDigits, MAX_PRICE } from './money';
 import type { ParseResult } from './parseResult';
 
 const MAX_INPUT_LENGTH = 40;
 /** A currency code or symbol before or after the number, such as `USD`, `CA$`, `€` or `kr.`. */
 const CURRENCY_MARK = '(?:[A-Za-z]{2,3}\\.?|[A-Z]{0,2}[$¢-¥₠-₿￥円元]|R|zł|Kč)';
-const PRICE_PATTERN = new RegExp(`^${CURRENCY_MARK}?\\s*([.,]?\\d[\\d.,]*)\\s*${CURRENCY_MARK}?$`);
+const PRICE_PATTERN = new RegExp(
+  `^(${CURRENCY_MARK})?\\s*([.,]?\\d[\\d.,]*)\\s*(${CURRENCY_MARK})?$`,
+);
 const SPACE_GROUP_SEPARATOR_PATTERN = /(\d)[\s'’](?=\d{3}(?!\d))/g;
 /** Groups of three digits, or Indian groups of two before the last three. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
@@ -22,6 +24,14 @@ function toAsciiNumber(text: string): string {
     const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
     return zero === undefined ? character : String(codePoint - zero);
   }).join('');
+}
+
+/** Accepts the code, the English or local symbol, and a symbol after the country, as in `US$`. */
+function isMarkOf(mark: string, currency: string, locale: string): boolean {
+  const symbol = mark.toUpperCase().replace(new RegExp(`^${currency.slice(0, 2)}(?=\\W)|\\.$`), '');
+  return [currency, formatMoney(0, currency, 'en-US'), formatMoney(0, currency, locale)].some(
+    (text) => text.toUpperCase().includes(symbol),
+  );
 }
 
 /** Formats `price` as the user would type it: no symbol and no grouping. */
@@ -45,8 +55,11 @@ export function parsePriceInput(
   if (trimmedText.length > MAX_INPUT_LENGTH) return formatError;
 
   const compactText = toAsciiNumber(trimmedText).replace(SPACE_GROUP_SEPARATOR_PATTERN, '$1');
-  const number = PRICE_PATTERN.exec(compactText)?.[1];
+  const [, prefix, number, suffix] = PRICE_PATTERN.exec(compactText) ?? [];
   if (number === undefined) return formatError;
+  const foreignMark = [prefix, suffix].find((mark) => mark && !isMarkOf(mark, currency, locale));
+  if (foreignMark)
+    return { error: `Remove “${foreignMark}”, or change the currency from ${currency}` };
 
   const separators = number.match(/[.,]/g) ?? [];
   const isGroupedInteger = GROUPED_INTEGER_PATTERN.test(number);

@@ -30,3 +30,19 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** Counts the characters of `newText` outside the start and the end that it shares with `oldText`. */
+export function countInsertedCharacters(oldText: string, newText: string): number {
+  const maxSharedCount = Math.min(oldText.length, newText.length);
+  let prefixCount = 0;
+  while (prefixCount < maxSharedCount && oldText[prefixCount] === newText[prefixCount])
+    prefixCount += 1;
+  let suffixCount = 0;
+  while (
+    prefixCount + suffixCount < maxSharedCount &&
+    oldText.at(-1 - suffixCount) === newText.at(-1 - suffixCount)
+  ) {
+    suffixCount += 1;
+  }
+  return newText.length - prefixCount - suffixCount;
+}

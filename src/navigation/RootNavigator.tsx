@@ -37,7 +37,11 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Returns" component={ReturnsScreen} initialParams={{ status: 'open' }} />
-        <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen
+          name="Detail"
+          component={DetailScreen}
+          getId={({ params }) => params.itemId}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* These slide up as cards: on iOS, a native modal would cover the toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>

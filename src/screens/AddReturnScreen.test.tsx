@@ -12,6 +12,7 @@ import { createReturnItem, createReturnItems } from '../../test/helpers/createRe
 import { createSeededServices } from '../../test/helpers/createTestContext';
 import {
   addKettlePage,
+  listCardLabels,
   emitEvent,
   fillField,
   fillManualReturn,
@@ -76,6 +77,26 @@ describe('link', () => {
     await pressButtons('Add a return');
     await fillField('Product link', `Look at this ${SAMPLE_PRODUCT_URL}`);
     expect(getField('Item')).toHaveDisplayValue('Kettle');
+  });
+
+  test('reads a shorter link pasted over a longer one', async () => {
+    await pasteIntoAdd(
+      await startApp(),
+      'https://www.target.com/p/a-long-product-name/-/A-12345678',
+    );
+    await fillField('Product link', SAMPLE_PRODUCT_URL);
+    expect(getField('Store')).toHaveDisplayValue('Sample Shop');
+  });
+
+  test('offers no Save while the link differs from the one that was read', async () => {
+    await pasteIntoAdd(await startApp());
+    await fillField('Product link', 'sampleshop.example/p/kettle2');
+    expect(screen.queryByText('Save return')).toBeNull();
+  });
+
+  test('says that a store counts from delivery', async () => {
+    await pasteIntoAdd(await startApp(), 'https://www.amazon.com/dp/B000000001');
+    expect(screen.getByText(/Amazon usually allows 30 days from delivery/)).toBeOnTheScreen();
   });
 
   test('selects the store window before the response arrives', async () => {
@@ -209,6 +230,14 @@ describe('manual entry', () => {
 });
 
 describe('saving', () => {
+  test('a saved item keeps its window when the presets change', async () => {
+    const services = await startApp();
+    await pasteIntoAdd(services);
+    await pressButtons('Save return');
+    await restartApp({ ...services, storePresets: [{ ...SAMPLE_SHOP, windowDays: 5 }] });
+    expect(listCardLabels()).toEqual([expect.stringContaining('30 days left')]);
+  });
+
   test('a double tap creates one item', async () => {
     const services = await startApp();
     await fillManualReturn('Lamp');

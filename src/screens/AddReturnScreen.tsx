@@ -52,25 +52,31 @@ export function AddReturnScreen({ navigation, route }: ScreenProps<'AddReturn'>)
   }
 
   const hasWriteFailed = saving.isError && !(saving.error instanceof FreeLimitError);
-  const footer = form.showsDetails ? (
-    <>
-      {hasWriteFailed && <Banner tone="danger" message={SAVE_FAILED_MESSAGE} />}
-      {form.errorSummary !== undefined && <Banner tone="danger" message={form.errorSummary} />}
+  const isReading = form.productLink.status === 'reading';
+
+  // A link is read before it can be saved, so that it never gets the details of another one.
+  function renderMainButton(): ReactElement {
+    if (form.hasUnreadLink) return <Button label="Continue" onPress={form.readLink} />;
+    if (!form.showsDetails)
+      return <Button label="Paste link" icon="content-paste" onPress={form.pasteLink} />;
+    return (
       <Button
         label="Save return"
         isBusy={isSaving}
-        isDisabled={form.productLink.status === 'reading' && form.draft.title === ''}
+        isDisabled={isReading && form.draft.title === ''}
         onPress={saveReturn}
       />
-    </>
-  ) : (
+    );
+  }
+
+  const footer = (
     <>
-      {form.hasUnreadLink ? (
-        <Button label="Continue" onPress={form.readLink} />
-      ) : (
-        <Button label="Paste link" icon="content-paste" onPress={form.pasteLink} />
+      {hasWriteFailed && <Banner tone="danger" message={SAVE_FAILED_MESSAGE} />}
+      {form.errorSummary !== undefined && <Banner tone="danger" message={form.errorSummary} />}
+      {renderMainButton()}
+      {(form.hasUnreadLink || !form.showsDetails) && (
+        <Button label="Skip link" variant="text" onPress={form.skipLink} />
       )}
-      <Button label="Skip link" variant="text" onPress={form.skipLink} />
     </>
   );
 

@@ -48,6 +48,21 @@ test('saves a new currency with the price', async () => {
   expect(await readItems(services)).toMatchObject([{ price: 20, currency: 'EUR' }]);
 });
 
+test('offers the window of a new store', async () => {
+  const services = await openDetail({ storeId: null, storeName: '', windowDays: 90 });
+  await pressButtons('Store');
+  await fillField('Store', 'sample');
+  await pressButtons('Sample Shop', 'Apply');
+  expect(await readItems(services)).toMatchObject([{ storeId: 'sampleshop', windowDays: 30 }]);
+});
+
+test('promises no reminder after scheduling failed', async () => {
+  const services = await openDetail();
+  jest.spyOn(services.scheduler, 'schedule').mockRejectedValue(new Error('trigger refused'));
+  await resumeAfterDays(services, 0);
+  expect(screen.getByText('Reminders couldn’t be set')).toBeOnTheScreen();
+});
+
 test('refuses an empty title', async () => {
   await openDetail();
   await pressButtons('Edit item name');

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { RepeatTapGuard } from '@/components/RepeatTapGuard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { PhotoSourceSheet } from '@/features/receipts/components/PhotoSourceSheet';
@@ -12,18 +13,17 @@ import { DeleteReturnDialog } from '@/features/returns/components/DeleteReturnDi
 import { DetailHeading } from '@/features/returns/components/DetailHeading';
 import { type EditableField, FieldEditor } from '@/features/returns/form/FieldEditor';
 import { FieldRows } from '@/features/returns/form/FieldRows';
-import { updateReturn } from '@/features/returns/returnActions';
+
 import { useToggleStatus } from '@/features/returns/useToggleStatus';
-import { SAVE_FAILED_MESSAGE, useActionMutation } from '@/features/storage/useActionMutation';
+import { useUpdateReturn } from '@/features/returns/useUpdateReturn';
+import { SAVE_FAILED_MESSAGE } from '@/features/storage/useActionMutation';
 
 import { type ItemScreenProps, withReturnItem } from './withReturnItem';
 
 function Detail({ item, navigation }: ItemScreenProps<'Detail'>): ReactElement {
   const itemId = item.id;
   const [overlay, setOverlay] = useState<EditableField | 'delete' | 'photoSource' | null>(null);
-  const updating = useActionMutation('updateReturn', updateReturn, {
-    onSuccess: () => setOverlay(null),
-  });
+  const updating = useUpdateReturn(item, () => setOverlay(null));
   const toggleStatus = useToggleStatus(() => navigation.navigate('Paywall', { reason: 'limit' }));
 
   function closeOverlay(): void {
@@ -70,16 +70,18 @@ function Detail({ item, navigation }: ItemScreenProps<'Detail'>): ReactElement {
     <Screen
       header={<ScreenHeader exit="back" onExit={navigation.goBack} action={deleteButton} />}
       footer={
-        item.status === 'open' ? (
-          <Button label="Mark done" icon="check" onPress={() => toggleStatus(item)} />
-        ) : (
-          <Button
-            label="Reopen"
-            icon="restore"
-            variant="tinted"
-            onPress={() => toggleStatus(item)}
-          />
-        )
+        <RepeatTapGuard trigger={`${item.status} ${overlay}`}>
+          {item.status === 'open' ? (
+            <Button label="Mark done" icon="check" onPress={() => toggleStatus(item)} />
+          ) : (
+            <Button
+              label="Reopen"
+              icon="restore"
+              variant="tinted"
+              onPress={() => toggleStatus(item)}
+            />
+          )}
+        </RepeatTapGuard>
       }
     >
       <DetailHeading item={item} onEditTitle={() => setOverlay('title')} />

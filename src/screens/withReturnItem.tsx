@@ -24,14 +24,13 @@ export function withReturnItem<Route extends ItemRoute>(
     const storedItem = useReturnItem(route.params.itemId);
     // An item deleted on this screen stays on it while the screen slides away.
     const [item, setItem] = useState(storedItem);
-    const isCurrent = storedItem ? item === storedItem : !item || item.id === route.params.itemId;
-    if (!isCurrent) setItem(storedItem);
+    if (storedItem && storedItem !== item) setItem(storedItem);
     useEffect(
       () => navigation.addListener('focus', () => setItem(storedItem)),
       [navigation, storedItem],
     );
 
-    if (item) return <Content key={item.id} item={item} navigation={props.navigation} />;
+    if (item) return <Content item={item} navigation={props.navigation} />;
     return (
       <Screen header={<ScreenHeader exit="back" onExit={navigation.goBack} />}>
         <EmptyState

@@ -10,6 +10,7 @@ import {
   swipeCard,
   tapButtons,
 } from './previewPage';
+import { readSampleLink } from './states/addStates';
 
 test.describe('a pasted link', () => {
   test.beforeEach(async ({ page }) => {
@@ -64,6 +65,17 @@ test.describe('dragging a card', () => {
       .poll(async () => Math.round((await getCard(page, 'shoes').boundingBox())!.x))
       .toBe(16);
   });
+});
+
+test('a double tap on Save does not mark the new return done', async ({ page }) => {
+  await openPreview(page, { scenario: 'empty' });
+  await readSampleLink(page);
+  const { x, y } = (await getControl(page, 'Save return').boundingBox())!;
+  await page.mouse.click(x + 100, y + 20);
+  await page.getByText('Mark done').waitFor();
+  await page.mouse.click(x + 100, y + 20);
+  await tapButtons(page, 'Back');
+  await expect(getControl(page, 'Open 1', 'tab')).toBeVisible();
 });
 
 test('scrolls through 1,000 returns with few cards mounted', async ({ page }) => {

@@ -1,22 +1,9 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from '../../scripts/findChromium';
 
 const PORT = 5183;
 const VITE_OPTIONS = '--config dev/vite.config.mts';
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(delimiter);
-  const candidates = BROWSER_NAMES.flatMap((name) =>
-    directories.map((directory) => join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
-  return executablePath;
-}
 
 export default defineConfig({
   outputDir: '../../build/e2e',

@@ -8,7 +8,8 @@ import type { FakeServices } from '../fakes/fakeServices';
 import { buildProductPage, SAMPLE_IMAGE_URL, SAMPLE_PRODUCT_URL } from '../fakes/sampleShop';
 
 const DAY_MS = 86_400_000;
-const FLUSH_ROUND_COUNT = 5;
+const FLUSH_ROUND_COUNT = 7;
+const FLUSH_ROUND_MS = 100;
 
 /** React Native reports these as errors; the test renderer and the browser accept them. */
 function listStringsOutsideText(node: ReturnType<typeof screen.toJSON> | string): string[] {
@@ -20,7 +21,7 @@ function listStringsOutsideText(node: ReturnType<typeof screen.toJSON> | string)
 /** Lets pending writes, queries and renders finish. The test file must use fake timers. */
 export async function flushTasks() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(20));
+    await act(() => jest.advanceTimersByTimeAsync(FLUSH_ROUND_MS));
   }
   expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 }

@@ -52,3 +52,9 @@ test('repairs a corrupt item', async () => {
   await importText(context);
   expect((await context.repository.getData()).corruptItemIds).toEqual([]);
 });
+
+test('reports changed settings only when they differ', async () => {
+  const context = createTestContext();
+  const results = [await importText(context), await importText(context)];
+  expect(results.map(({ changesSettings }) => changesSettings)).toEqual([true, false]);
+});

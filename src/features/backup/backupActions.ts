@@ -51,6 +51,7 @@ export interface ImportRequest {
 export interface ImportResult extends ImportPlan {
   /** False when nothing was written because `overLimitCount` needs the user's confirmation. */
   isCommitted: boolean;
+  changesSettings: boolean;
 }
 
 /** Commits in one batch. The entitlement and the crash-report toggle never change. */
@@ -70,11 +71,12 @@ export function importBackup(
       now,
       today: getZonedDate(now, clock.getTimeZone()),
     });
-    if (plan.overLimitCount > confirmedOverLimitCount) return { ...plan, isCommitted: false };
 
     const { remindersEnabled, dailySummaryEnabled, reminderDays } = backup.settings;
     const settings = { ...data.settings, remindersEnabled, dailySummaryEnabled, reminderDays };
-    await commit({ items: plan.items, settings });
-    return { ...plan, isCommitted: true };
+    const changesSettings = JSON.stringify(settings) !== JSON.stringify(data.settings);
+    const isCommitted = plan.overLimitCount <= confirmedOverLimitCount;
+    if (isCommitted) await commit({ items: plan.items, settings });
+    return { ...plan, changesSettings, isCommitted };
   });
 }

@@ -1,8 +1,8 @@
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import { formatCount } from '@/lib/text';
 
+import type { ImportResult } from './backupActions';
 import { BackupError, type BackupProblem, MAX_BACKUP_BYTES } from './backupError';
-import type { ImportCounts } from './planImport';
 
 const FIELD_NAMES: Record<PropertyKey, string | undefined> = {
   id: 'ID',
@@ -78,12 +78,13 @@ export function describeImportError(error: Error): { title: string; message: str
   return { title, message: `${cause} Your list hasn’t changed.` };
 }
 
-export function describeImportCounts({
+export function describeImportResult({
+  changesSettings,
   addedCount,
   updatedCount,
   unchangedCount,
   overLimitCount,
-}: ImportCounts): string {
+}: ImportResult): string {
   const sentences = [`${formatCount(addedCount, 'return')} added, ${updatedCount} updated.`];
   if (unchangedCount > 0) sentences.push(`${unchangedCount} already up to date.`);
   if (overLimitCount > 0) {
@@ -91,5 +92,6 @@ export function describeImportCounts({
       `${overLimitCount} imported as done because of the free limit. To reopen them all, upgrade and import this file again.`,
     );
   }
+  if (changesSettings) sentences.push('Your reminder settings now match the backup.');
   return sentences.join(' ');
 }

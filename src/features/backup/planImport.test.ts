@@ -93,11 +93,21 @@ describe('free limit', () => {
     expect(listOpenTitles(plan.items)).toHaveLength(7);
   });
 
+  test('does not close an item that the limit closed on another device', () => {
+    const localItems = createReturnItems(7);
+    expect(buildPlan(buildPlan(localItems).items, localItems, { isPro: true }).items).toEqual([]);
+  });
+
   test('reuses the slot of an item that the file marks done', () => {
     const localItems = createReturnItems(5);
     expect(
-      buildPlan([{ ...localItems[0]!, status: 'done' }, createReturnItem()], localItems)
-        .overLimitCount,
+      buildPlan(
+        [
+          { ...localItems[0]!, status: 'done', updatedAt: '2027-01-09T00:00:00Z' },
+          createReturnItem(),
+        ],
+        localItems,
+      ).overLimitCount,
     ).toBe(0);
   });
 

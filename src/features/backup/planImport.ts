@@ -5,18 +5,15 @@ import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import type { StoredData } from '@/features/storage/storageFormat';
 import type { CalendarDate } from '@/lib/calendarDate';
 
-export interface ImportCounts {
+export interface ImportPlan {
+  /** The new and changed items to write. */
+  items: ReturnItem[];
   addedCount: number;
   updatedCount: number;
   /** Items whose copy on this device is equal or newer. */
   unchangedCount: number;
   /** Open items that the free limit imports as done. */
   overLimitCount: number;
-}
-
-export interface ImportPlan extends ImportCounts {
-  /** The new and changed items to write. */
-  items: ReturnItem[];
 }
 
 interface ImportInput {
@@ -32,13 +29,21 @@ function isSameItem(first: ReturnItem, second: ReturnItem): boolean {
   return (Object.keys(first) as (keyof ReturnItem)[]).every((name) => first[name] === second[name]);
 }
 
-/** Merges by id. The newest `updatedAt` wins, and on a tie the file does. */
+/** The newest `updatedAt` wins, and on a tie the file does. */
+function isReplacedBy(currentItem: ReturnItem, fileItem: ReturnItem): boolean {
+  const ageDifference = Date.parse(fileItem.updatedAt) - Date.parse(currentItem.updatedAt);
+  if (ageDifference !== 0) return ageDifference > 0;
+  // Only the free limit marks an item done without changing `updatedAt`, and it must not close one.
+  return !(currentItem.status === 'open' && fileItem.status === 'done');
+}
+
+/** Merges by id, then applies the free limit. */
 export function planImport({ fileItems, data, receiptPaths, now, today }: ImportInput): ImportPlan {
   const localItems = new Map(data.items.map((item) => [item.id, item]));
   const mergedItems = new Map(localItems);
   for (const fileItem of fileItems) {
     const currentItem = mergedItems.get(fileItem.id);
-    if (currentItem && Date.parse(currentItem.updatedAt) > Date.parse(fileItem.updatedAt)) continue;
+    if (currentItem && !isReplacedBy(currentItem, fileItem)) continue;
     const localItem = localItems.get(fileItem.id);
     const filePath = getReceiptFile(fileItem)?.path ?? '';
     mergedItems.set(fileItem.id, {

@@ -7,14 +7,13 @@ import { useSaveProductImages } from '@/features/returns/useProductImage';
 import { useActionMutation } from '@/features/storage/useActionMutation';
 import { formatCount } from '@/lib/text';
 
-import { importBackup, pickBackup } from './backupActions';
-import { describeImportCounts, describeImportError } from './importMessages';
+import { importBackup, type ImportResult, pickBackup } from './backupActions';
+import { describeImportError, describeImportResult } from './importMessages';
 import type { BackupFile } from './parseBackup';
-import type { ImportCounts } from './planImport';
 
 type ImportStep =
   | { name: 'confirmation'; backup: BackupFile; overLimitCount: number; notice?: string }
-  | { name: 'result'; counts: ImportCounts }
+  | { name: 'result'; result: ImportResult }
   | { name: 'error'; error: Error };
 
 interface ImportFlow {
@@ -35,7 +34,7 @@ export function useImportFlow(): ImportFlow {
       if (!result.isCommitted) {
         return setStep({ name: 'confirmation', backup, overLimitCount: result.overLimitCount });
       }
-      setStep({ name: 'result', counts: result });
+      setStep({ name: 'result', result });
       saveProductImages(result.items.filter((item) => item.status === 'open'));
     },
     onError,
@@ -65,7 +64,7 @@ export function useImportFlow(): ImportFlow {
       case 'result':
         return {
           title: 'Backup imported',
-          message: describeImportCounts(currentStep.counts),
+          message: describeImportResult(currentStep.result),
           icon: 'check',
           closeLabel: 'OK',
           onClose,

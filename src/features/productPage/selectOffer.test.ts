@@ -19,6 +19,7 @@ describe('price selection', () => {
     ['another declared price that is displayed', '$35.00', 35],
     ['the sale price when the declared one is struck through', '<s>$40.00</s> <b>$31.00</b>', 31],
     ['the displayed price when the declared one excludes tax', '$48.00', 48],
+    ['the displayed price when the declared one is in cents', '$0.40', 0.4],
     ['the declared price when the displayed one is unrelated', '$12.00', 40],
   ])('returns %s', (_description, displayedPrice, expectedPrice) => {
     const html = `${META_TAGS}${JSON_LD}<h1>Steel Kettle</h1><p>${displayedPrice}</p>`;

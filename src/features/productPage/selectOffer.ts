@@ -33,7 +33,8 @@ function reconcileWithDisplay(offers: readonly Offer[], page: Page): Offer | und
     displayed.price < offer.price &&
     displayed.currency === offer.currency;
   const isNetPrice = offers.some((netOffer) => isPriceWithTax(netOffer, displayed));
-  return isListPrice || isNetPrice ? displayed : offer;
+  const isInMinorUnits = Math.round(displayed.price * 100) === offer.price;
+  return isListPrice || isNetPrice || isInMinorUnits ? displayed : offer;
 }
 
 /** Returns the linked variant's price, else the first one in `readings` that the page confirms. */

@@ -33,7 +33,7 @@ const OTHER_SUBJECT_SOURCE = joinAlternatives([
   'return(?:s|ed|able)?|refunds?|exchanges?|policy|warranty|guarantee',
   'coupons?|vouchers?|offers?|promo(?:tions?)?|sweepstakes|survey|redeem[a-z]*|rebates?',
   'member(?:ship)? since|renew[a-z]*|birth(?:day)?|dob|born|as of|effective|starts|starting',
-  'deliver(?:y|ed)|shipped|ship date|arriv[a-z]+|between',
+  'deliver(?:y|ed)|shipped|ship date|dispatched|picked up|collected|get it|arriv[a-z]+|between',
   'umtausch[a-z]*|ruckgabe[a-z]*|gutschein[a-z]*|garantie|retours?|devolucion(?:es)?',
 ]);
 

@@ -11,9 +11,14 @@ export interface PrintedDate {
   endIndex: number;
 }
 
+interface ReadingContext {
+  region: string;
+  today: CalendarDate;
+}
+
 interface DateFormat {
   pattern: RegExp;
-  parse(match: RegExpExecArray, region: string): CalendarDate | null;
+  parse(match: RegExpExecArray, context: ReadingContext): CalendarDate | null;
 }
 
 const MIN_YEAR = 2000;
@@ -86,12 +91,20 @@ function isOtherNumber(match: RegExpExecArray): boolean {
   return !hasFullYear && separator !== '/' && LETTER.test(previousCharacter);
 }
 
-function parseYearLastDate(match: RegExpExecArray, region: string): CalendarDate | null {
+function parseYearLastDate(match: RegExpExecArray, context: ReadingContext): CalendarDate | null {
   if (isOtherNumber(match)) return null;
   const [, first = '', , second = '', , last = ''] = match;
   const monthFirstDate = toCalendarDate(last, Number(first), Number(second));
   const dayFirstDate = toCalendarDate(last, Number(second), Number(first));
-  return MONTH_FIRST_REGIONS.has(region)
+  if (context.region === 'CA' && monthFirstDate === null && last.length === 2) {
+    // Canadian tills also print YY/MM/DD, so the most recent past reading wins.
+    const yearFirstDate = toCalendarDate(first, Number(second), Number(last));
+    const pastDates = [dayFirstDate, yearFirstDate].filter(
+      (date) => date !== null && date <= context.today,
+    );
+    return pastDates.sort().at(-1) ?? null;
+  }
+  return MONTH_FIRST_REGIONS.has(context.region)
     ? (monthFirstDate ?? dayFirstDate)
     : (dayFirstDate ?? monthFirstDate);
 }
@@ -122,12 +135,16 @@ const DATE_FORMATS: readonly DateFormat[] = [
   },
 ];
 
-function findDatesInFormat(text: string, format: DateFormat, region: string): PrintedDate[] {
+function findDatesInFormat(
+  text: string,
+  format: DateFormat,
+  context: ReadingContext,
+): PrintedDate[] {
   const printedDates: PrintedDate[] = [];
   const pattern = format.pattern;
   pattern.lastIndex = 0;
   for (let match = pattern.exec(text); match !== null; match = pattern.exec(text)) {
-    const date = format.parse(match, region);
+    const date = format.parse(match, context);
     // A rejected match can hold the start of a date: "19- 18/01" in "reg 19- 18/01/2026".
     if (date === null) pattern.lastIndex = match.index + 1;
     else printedDates.push({ date, startIndex: match.index, endIndex: pattern.lastIndex });
@@ -136,8 +153,8 @@ function findDatesInFormat(text: string, format: DateFormat, region: string): Pr
 }
 
 /** Returns the dates from 2000 to 2099 in normalized `text`, in order and without overlaps. */
-export function findPrintedDates(text: string, region: string): PrintedDate[] {
-  const matches = DATE_FORMATS.flatMap((format) => findDatesInFormat(text, format, region));
+export function findPrintedDates(text: string, context: ReadingContext): PrintedDate[] {
+  const matches = DATE_FORMATS.flatMap((format) => findDatesInFormat(text, format, context));
   matches.sort((first, second) => first.startIndex - second.startIndex);
 
   const printedDates: PrintedDate[] = [];

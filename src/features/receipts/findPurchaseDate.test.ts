@@ -168,3 +168,17 @@ describe('labels', () => {
     expect(findDate(text)).toBe('2026-11-01');
   });
 });
+
+it.each(['26/12/21 14:22', '21/12/26 14:22'])(
+  'reads %s in Canada as the most recent past date',
+  (text) => {
+    expect(findDate(text, 'CA')).toBe('2026-12-21');
+  },
+);
+
+it.each(['Picked up', 'Dispatched', 'Get it', 'Collected'])(
+  'ignores a later date labelled %j',
+  (label) => {
+    expect(findDate(`Order Date: Dec 3, 2026\n${label} Dec 9, 2026`)).toBe('2026-12-03');
+  },
+);

@@ -28,7 +28,7 @@ export function findPurchaseDate(
   region: string,
 ): CalendarDate | null {
   const text = repairMisreadDates(normalizeReceiptText(rawText));
-  const pastDates = classifyDates(text, findPrintedDates(text, region)).filter(
+  const pastDates = classifyDates(text, findPrintedDates(text, { region, today })).filter(
     ({ date }) => date <= today,
   );
   for (const preferredKind of KINDS_BY_PREFERENCE) {

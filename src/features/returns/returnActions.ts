@@ -15,6 +15,11 @@ export type ReturnFields = Pick<
 
 export type NewReturn = ReturnFields & Pick<ReturnItem, 'id' | 'imageUrl'>;
 
+export interface ReturnUpdate {
+  itemId: string;
+  fields: Partial<ReturnFields>;
+}
+
 export function getItem(data: StoredData, itemId: string): ReturnItem {
   const item = data.items.find((candidate) => candidate.id === itemId);
   if (!item) throw new Error(`no item has id ${itemId}`);
@@ -56,7 +61,7 @@ export function createReturn(
 
 export function updateReturn(
   { repository, clock }: ActionContext,
-  { itemId, fields }: { itemId: string; fields: Partial<ReturnFields> },
+  { itemId, fields }: ReturnUpdate,
 ): Promise<void> {
   return repository.runTransaction(async ({ data, commit }) => {
     const item = getItem(data, itemId);

@@ -24,11 +24,14 @@ function createElement(name: string, attributes: Attributes): HtmlElement {
 
 /** `19<sup>99</sup>` is rendered without a decimal separator, and must not become "1999". */
 function isPriceFraction(element: HtmlElement, precedingText: string): boolean {
+  const { text } = element;
+  if (text.length > 4 || !/^ ?\d\d ?$/.test(text) || !/\d ?$/.test(precedingText.slice(-2)))
+    return false;
+  const hasSpace = precedingText.endsWith(' ') || text.startsWith(' ');
   return (
-    element.text.length <= 4 &&
-    /^ ?\d\d ?$/.test(element.text) &&
-    /\d ?$/.test(precedingText.slice(-2)) &&
-    (element.name === 'sup' || FRACTION_CLASS_PATTERN.test(element.attributes.class ?? ''))
+    !hasSpace ||
+    element.name === 'sup' ||
+    FRACTION_CLASS_PATTERN.test(element.attributes.class ?? '')
   );
 }
 

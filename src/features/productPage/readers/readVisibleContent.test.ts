@@ -13,6 +13,10 @@ describe('visible content', () => {
     ['a marked element', PRICE],
     ['an unmarked element', '<div class="text-xl">$30.50</div>'],
     ['superscript cents', '<p class="price">$30<sup>50</sup></p>'],
+    [
+      'cents in a plain element',
+      '<p class="price"><span>$</span><span>30</span><span>50</span></p>',
+    ],
     ['a struck price before it', '<p class="price"><del>$40.00</del> <ins>$30.50</ins></p>'],
     ['a labelled list price before it', `<p><span>Was</span> <b>$40.00</b></p>${PRICE}`],
     ['a shipping threshold before it', `<p>Free shipping over <b>$50</b></p>${PRICE}`],

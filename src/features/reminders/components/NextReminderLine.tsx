@@ -47,6 +47,8 @@ export function NextReminderLine({ item }: { item: ReturnItem }): ReactElement {
   if (!remindersEnabled) return <ReminderLine text="Reminders are off" />;
   if (status === 'blocked') return <ReminderLine text="Notifications are blocked" />;
 
+  if (status === 'failed') return <ReminderLine text="Reminders couldn’t be set" />;
+
   const mornings = createMornings(now, timeZone);
   const indexes = listReminderIndexes(item, reminderDays, mornings);
   if (indexes.length === 0) return <ReminderLine text="No more reminders" />;

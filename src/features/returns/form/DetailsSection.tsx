@@ -15,7 +15,7 @@ import { DeadlinePreview } from '../components/DeadlinePreview';
 import { Thumbnail } from '../components/Thumbnail';
 import { useDraftImageUri } from '../useProductImage';
 import { CurrencyPicker } from './CurrencyPicker';
-import type { Draft } from './draft';
+import type { DraftEdits } from './draft';
 import { PurchaseDateSheet } from './PurchaseDateSheet';
 import { PriceField, StoreField, StoreSuggestions, TitleField } from './TextFields';
 import type { AddForm } from './useAddForm';
@@ -32,7 +32,7 @@ export function DetailsSection({ form }: { form: AddForm }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'currency' | 'purchaseDate' | 'window' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function applySheetEdit(edits: Partial<Draft>): void {
+  function applySheetEdit(edits: DraftEdits): void {
     edit(edits);
     closeSheet();
   }
@@ -40,7 +40,9 @@ export function DetailsSection({ form }: { form: AddForm }): ReactElement {
   const storeSuggestions = draft.storeName !== details?.storeName && (
     <StoreSuggestions
       query={draft.storeName}
-      onSelect={({ name }) => edit({ storeName: name, windowDays: undefined })}
+      onSelect={({ name }) =>
+        edit({ storeName: name, windowDays: undefined, returnByDate: undefined })
+      }
     />
   );
   const columnStyle = !isCompact && styles.fill;
@@ -68,8 +70,7 @@ export function DetailsSection({ form }: { form: AddForm }): ReactElement {
           value={draft.priceText}
           currency={draft.currency}
           error={errors.priceText}
-          // The currency is pinned with the price, so a late page response cannot relabel it.
-          onChangeText={(priceText) => edit({ priceText, currency: draft.currency })}
+          onChangeText={(priceText) => edit({ priceText })}
           onChooseCurrency={() => setOpenSheet('currency')}
           style={columnStyle}
         />
@@ -90,7 +91,7 @@ export function DetailsSection({ form }: { form: AddForm }): ReactElement {
         <WindowChips
           value={draft.windowDays}
           store={store}
-          onChange={(windowDays) => edit({ windowDays })}
+          onChange={(windowDays) => edit({ windowDays, returnByDate: undefined })}
           onChooseCustom={() => setOpenSheet('window')}
         />
         {store && <StorePolicy store={store} />}
@@ -126,7 +127,7 @@ export function DetailsSection({ form }: { form: AddForm }): ReactElement {
           value={draft.windowDays}
           purchaseDate={draft.purchaseDate}
           store={store}
-          onSave={(windowDays) => applySheetEdit({ windowDays })}
+          onSave={(windowDays, returnByDate) => applySheetEdit({ windowDays, returnByDate })}
           onClose={closeSheet}
         />
       )}

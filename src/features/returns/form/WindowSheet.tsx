@@ -28,7 +28,8 @@ interface WindowSheetProps {
   purchaseDate: CalendarDate;
   store: StorePreset | null;
   error?: string;
-  onSave(windowDays: number): void;
+  /** `returnByDate` is set when the user chose a date instead of a number of days. */
+  onSave(windowDays: number, returnByDate?: CalendarDate): void;
   onClose(): void;
 }
 
@@ -51,7 +52,8 @@ export function WindowSheet({
 
   function saveWindow(): void {
     setShowsError(true);
-    if (windowDays !== undefined) onSave(windowDays);
+    if (windowDays === undefined) return;
+    onSave(windowDays, mode === 'date' ? getDeadline(purchaseDate, windowDays) : undefined);
   }
 
   return (

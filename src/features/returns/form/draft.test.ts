@@ -38,3 +38,17 @@ test('keeps the link and its store when a failed read ends on another host', () 
     store: SAMPLE_SHOP,
   });
 });
+
+test('omits a page price whose currency is unknown', () => {
+  const result = { product: { ...product, currency: null }, finalUrl: link.url };
+  expect(getLinkDetails(link, result, []).price).toBeNull();
+});
+
+test.each([
+  ['2027-01-03', 28],
+  ['2027-01-09', 22],
+  ['2025-01-01', null],
+])('keeps an exact return-by date when the purchase date is %s', (purchaseDate, expected) => {
+  const edits = { purchaseDate, returnByDate: '2027-01-31' };
+  expect(buildDraft(edits, details, environment).draft.windowDays).toBe(expected);
+});

@@ -1,14 +1,15 @@
 import type { ProductFetchResult } from '@/features/productPage/fetchProduct';
 import { parseProductLink } from '@/features/productPage/parseProductLink';
 import { suggestTitle } from '@/features/productPage/suggestTitle';
+import { windowDaysSchema } from '@/features/storage/returnItemSchema';
 import { matchStore } from '@/features/stores/matchStore';
 import { findStoreByName } from '@/features/stores/searchStores';
-import type { CalendarDate } from '@/lib/calendarDate';
+import { type CalendarDate, countDaysBetween } from '@/lib/calendarDate';
 import { formatPriceInput, parsePriceInput } from '@/lib/priceInput';
 import type { StorePreset } from '@/services/storePreset';
 
 import type { ReturnFields } from '../returnActions';
-import { parseLink, parsePurchaseDate, parseStoreName, parseTitle } from './fieldParsers';
+import { parsePurchaseDate, parseStoreName, parseTitle } from './fieldParsers';
 
 /** The values that the Add form shows. */
 export interface Draft {
@@ -19,6 +20,11 @@ export interface Draft {
   currency: string;
   purchaseDate: CalendarDate;
   windowDays: number | null;
+}
+
+export interface DraftEdits extends Partial<Draft> {
+  /** An exact last day. It replaces `windowDays` and stays put when the purchase date changes. */
+  returnByDate?: CalendarDate;
 }
 
 export type DraftErrors = Partial<Record<keyof Draft, string>>;
@@ -63,7 +69,8 @@ export function getLinkDetails(
     store,
     storeName: store?.name ?? parseProductLink(url)?.hostname ?? '',
     title: product?.title ?? (result ? suggestTitle(link.text, link.url) : null),
-    price: product?.price ?? null,
+    // A price whose currency is unknown would be labelled with the device currency.
+    price: product?.currency ? product.price : null,
     currency: product?.currency ?? null,
     imageUrl: product?.imageUrl ?? null,
   };
@@ -81,7 +88,7 @@ export function resolveStore(
 
 /** Lays the user's `edits` over the link's details, so a late response overwrites no edit. */
 export function buildDraft(
-  edits: Partial<Draft>,
+  edits: DraftEdits,
   details: LinkDetails | null,
   environment: DraftEnvironment,
 ): { draft: Draft; store: StorePreset | null } {
@@ -93,14 +100,18 @@ export function buildDraft(
   const pageCurrency = details?.currency ?? environment.deviceCurrency;
   const currency = edits.currency ?? pageCurrency;
   const pagePrice = currency === pageCurrency ? (details?.price ?? null) : null;
+  const purchaseDate = edits.purchaseDate ?? environment.today;
+  const windowDays = edits.returnByDate
+    ? windowDaysSchema.safeParse(countDaysBetween(purchaseDate, edits.returnByDate)).data
+    : (edits.windowDays ?? store?.windowDays);
   const draft = {
     linkText: edits.linkText ?? '',
     title: edits.title ?? details?.title ?? '',
     storeName: edits.storeName ?? details?.storeName ?? '',
     priceText: edits.priceText ?? formatPriceInput(pagePrice, currency, environment.locale),
     currency,
-    purchaseDate: edits.purchaseDate ?? environment.today,
-    windowDays: edits.windowDays ?? store?.windowDays ?? null,
+    purchaseDate,
+    windowDays: windowDays ?? null,
   };
   return { draft, store };
 }
@@ -109,14 +120,12 @@ export function buildDraft(
 export function validateDraft(
   draft: Draft,
   { today, locale }: Pick<DraftEnvironment, 'today' | 'locale'>,
-): { fields: Omit<ReturnFields, 'storeId'> | null; errors: DraftErrors } {
-  const url = parseLink(draft.linkText);
+): { fields: Omit<ReturnFields, 'storeId' | 'url'> | null; errors: DraftErrors } {
   const title = parseTitle(draft.title);
   const storeName = parseStoreName(draft.storeName);
   const price = parsePriceInput(draft.priceText, draft.currency, locale);
   const purchaseDate = parsePurchaseDate(draft.purchaseDate, today);
   if (
-    url.error === undefined &&
     title.error === undefined &&
     storeName.error === undefined &&
     price.error === undefined &&
@@ -124,7 +133,6 @@ export function validateDraft(
     draft.windowDays !== null
   ) {
     const fields = {
-      url: url.value,
       title: title.value,
       storeName: storeName.value,
       price: price.value,
@@ -135,7 +143,6 @@ export function validateDraft(
     return { fields, errors: {} };
   }
   const errors = {
-    linkText: url.error,
     title: title.error,
     storeName: storeName.error,
     priceText: price.error,

@@ -4,17 +4,18 @@ import { v4 as createUuid } from 'uuid';
 import { parseProductLink } from '@/features/productPage/parseProductLink';
 import { useActionMutation } from '@/features/storage/useActionMutation';
 
+import { countInsertedCharacters } from '@/lib/text';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
 import type { StorePreset } from '@/services/storePreset';
 
 import { shortenUrl } from '../describeReturn';
 import type { NewReturn } from '../returnActions';
-import { buildDraft, type Draft, type DraftErrors, validateDraft } from './draft';
+import { buildDraft, type Draft, type DraftEdits, type DraftErrors, validateDraft } from './draft';
 import { INVALID_LINK_MESSAGE } from './fieldParsers';
 import { type ProductLinkState, useProductLink } from './useProductLink';
 
-/** Text that grows by more than this in one change was pasted with the system menu. */
+/** More characters than this in one change were pasted with the system menu. */
 const MAX_TYPED_LENGTH = 8;
 
 export interface AddForm {
@@ -29,12 +30,12 @@ export interface AddForm {
   hasChanges: boolean;
   /** True when the link field holds text that has not been submitted. */
   hasUnreadLink: boolean;
-  edit(edits: Partial<Draft>): void;
+  edit(edits: DraftEdits): void;
   changeLinkText(text: string): void;
   pasteLink(): void;
   readLink(): void;
   skipLink(): void;
-  /** Returns the item to create, or null after revealing the field errors. */
+  /** Returns the item to create, or null after revealing the field errors. Needs no unread link. */
   submit(): NewReturn | null;
 }
 
@@ -47,7 +48,7 @@ export function useAddForm(initialLinkText: string): AddForm {
     presets: storePresets,
   };
   const [id] = useState(() => createUuid());
-  const [edits, setEdits] = useState<Partial<Draft>>({ linkText: initialLinkText });
+  const [edits, setEdits] = useState<DraftEdits>({ linkText: initialLinkText });
   const [linkError, setLinkError] = useState<string>();
   const [showsDetails, setShowsDetails] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -55,7 +56,7 @@ export function useAddForm(initialLinkText: string): AddForm {
   const { link, details } = productLink;
   const { draft, store } = buildDraft(edits, details, environment);
 
-  function edit(newEdits: Partial<Draft>): void {
+  function edit(newEdits: DraftEdits): void {
     setEdits((previousEdits) => ({ ...previousEdits, ...newEdits }));
   }
 
@@ -70,7 +71,7 @@ export function useAddForm(initialLinkText: string): AddForm {
   }
 
   function changeLinkText(text: string): void {
-    const isPasted = text.length - draft.linkText.length > MAX_TYPED_LENGTH;
+    const isPasted = countInsertedCharacters(draft.linkText, text) > MAX_TYPED_LENGTH;
     if (isPasted && parseProductLink(text)) return submitLinkText(text);
     edit({ linkText: text });
     setLinkError(undefined);
@@ -87,22 +88,19 @@ export function useAddForm(initialLinkText: string): AddForm {
   });
 
   function skipLink(): void {
-    if (!parseProductLink(draft.linkText)) edit({ linkText: '' });
+    edit({ linkText: '' });
     setLinkError(undefined);
     setShowsDetails(true);
   }
 
   // The field shows the submitted link in short form, so its full URL is what gets saved.
   const showsSubmittedLink = link !== null && draft.linkText === shortenUrl(link.url);
-  const { fields, errors } = validateDraft(
-    showsSubmittedLink ? { ...draft, linkText: '' } : draft,
-    environment,
-  );
+  const { fields, errors } = validateDraft(draft, environment);
 
   function submit(): NewReturn | null {
     setShowsErrors(true);
     if (!fields) return null;
-    const url = showsSubmittedLink && details ? details.url : fields.url;
+    const url = showsSubmittedLink && details ? details.url : null;
     return { ...fields, id, url, storeId: store?.id ?? null, imageUrl: details?.imageUrl ?? null };
   }
 
@@ -115,7 +113,7 @@ export function useAddForm(initialLinkText: string): AddForm {
         ? `Fix the ${errorCount === 1 ? 'marked field' : `${errorCount} marked fields`}, then save.`
         : undefined,
     store,
-    errors: { ...visibleErrors, linkText: linkError ?? visibleErrors.linkText },
+    errors: { ...visibleErrors, linkText: linkError },
     productLink,
     showsDetails,
     hasChanges: draft.linkText !== '' || link !== null || Object.keys(edits).length > 1,
