@@ -15,6 +15,8 @@ const esmPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
+  // Metro's order, so that an import resolves to the same file as in the phone bundle.
+  moduleFileExtensions: ['js', 'jsx', 'json', 'ts', 'tsx', 'mjs', 'cjs', 'node'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testMatch: ['**/*.test.ts?(x)'],

@@ -27,7 +27,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={styles.layer} onAccessibilityEscape={onClose}>
+      {/* A flattened view has no native view to receive the escape gesture. */}
+      <View collapsable={false} style={styles.layer} onAccessibilityEscape={onClose}>
         <Pressable
           accessibilityRole="none"
           accessible={false}

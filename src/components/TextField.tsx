@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { size, spacing } from '@/theme/metrics';
+import { durationMs, size, spacing } from '@/theme/metrics';
 import { getMaxFontScale, typography } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
@@ -27,11 +27,21 @@ export function TextField({
   error,
   accessory,
   style,
+  autoFocus = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+
+  // With the native autoFocus, Android asks for the keyboard before a modal's window has focus.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => input.current?.focus(), durationMs.slow);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <Field label={label} error={error} style={style}>
       <View
@@ -42,6 +52,7 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={input}
           accessibilityLabel={label}
           accessibilityHint={error}
           maxFontSizeMultiplier={getMaxFontScale('input')}

@@ -103,3 +103,14 @@ test.each([
   await expect(pickPhoto('library')).rejects.toThrow('did not re-encode');
   expect(mockFiles.size).toBe(0);
 });
+
+test('waits for the iOS library picker to close', async () => {
+  jest.useFakeTimers();
+  const onResolved = jest.fn();
+  void pickPhoto('library').then(onResolved);
+  await jest.advanceTimersByTimeAsync(599);
+  expect(onResolved).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onResolved).toHaveBeenCalledWith('picked');
+  jest.useRealTimers();
+});

@@ -13,6 +13,7 @@ import type { FileLocation, PhotoPicker, PhotoPickStatus } from '@/services/file
 import { decodeFileUri, deleteIfExists, moveTemporaryFile } from './fileSystem';
 
 const MAX_DIMENSION = 2400;
+const IOS_PICKER_DISMISSAL_MS = 600;
 
 /** A `quality` below 1 makes both platforms re-encode, which drops all EXIF but the orientation. */
 const PICKER_OPTIONS = {
@@ -63,6 +64,11 @@ export function createPhotoPicker(): PhotoPicker {
 
       const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
       const { didCancel, errorCode, errorMessage, assets } = await launchPicker(PICKER_OPTIONS);
+      if (source === 'library' && Platform.OS === 'ios') {
+        // The library picker resolves while it is still closing. Closing the sheet below it during that
+        // time leaves an invisible modal that blocks all touches.
+        await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+      }
       if (didCancel) return 'cancelled';
       if (errorCode === 'permission') return 'denied';
       if (errorCode === 'camera_unavailable') return 'unavailable';

@@ -4,21 +4,51 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { ReturnThumbnail } from '@/features/returns/components/Thumbnail';
+import { Thumbnail } from '@/features/returns/components/Thumbnail';
+import { useProductImageUri } from '@/features/returns/useProductImage';
 import { useStoredData } from '@/features/storage/useStoredData';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useIsCompact } from '@/theme/useTheme';
 
 import { PAYWALL_TEXT, type PaywallReason } from '../paywallText';
 
-const TILES: { icon: IconName; rotate: string; translateY: number }[] = [
+interface TileLayout {
+  icon: IconName;
+  rotate: string;
+  translateY: number;
+}
+
+const TILES: TileLayout[] = [
   { icon: 'hanger', rotate: '-9deg', translateY: 8 },
   { icon: 'headphones', rotate: '-3deg', translateY: 0 },
   { icon: 'shoe-sneaker', rotate: '3deg', translateY: 0 },
   { icon: 'gift-outline', rotate: '9deg', translateY: 8 },
 ];
 
-/** The tiles show the user's own open returns, and icons in place of any that are missing. */
+interface TileProps extends TileLayout {
+  itemId: string;
+  size: number;
+}
+
+/** Shows the picture of one of the user's own returns, or `icon` when there is none. */
+function Tile({ icon, rotate, translateY, itemId, size }: TileProps): ReactElement {
+  const uri = useProductImageUri(itemId);
+  return (
+    <View
+      style={[
+        useStyles().tile,
+        { width: size, height: size, transform: [{ translateY }, { rotate }] },
+      ]}
+    >
+      {uri === null ? (
+        <Icon name={icon} size={size / 2} color="onSummaryBar" />
+      ) : (
+        <Thumbnail uri={uri} storeName="" size={size} />
+      )}
+    </View>
+  );
+}
+
 export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -29,24 +59,9 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
   return (
     <View style={[styles.hero, { paddingTop }]}>
       <View aria-hidden style={styles.tiles}>
-        {TILES.map(({ icon, rotate, translateY }, index) => {
-          const item = openItems[index];
-          return (
-            <View
-              key={icon}
-              style={[
-                styles.tile,
-                { width: tileSize, height: tileSize, transform: [{ translateY }, { rotate }] },
-              ]}
-            >
-              {item ? (
-                <ReturnThumbnail item={item} size={tileSize} />
-              ) : (
-                <Icon name={icon} size={tileSize / 2} color="primary" />
-              )}
-            </View>
-          );
-        })}
+        {TILES.map((tile, index) => (
+          <Tile key={tile.icon} {...tile} itemId={openItems[index]?.id ?? ''} size={tileSize} />
+        ))}
       </View>
       <Text
         accessibilityRole="header"
@@ -77,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.tile,
-    backgroundColor: colors.primarySurface,
+    backgroundColor: colors.summaryBar,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
 }));

@@ -71,7 +71,7 @@ export function ReturnCard({
       accessibilityRole="button"
       accessibilityLabel={sentence}
       accessibilityActions={[
-        { name: 'activate' },
+        { name: 'activate', label: 'Open' },
         { name: 'toggleStatus', label: group === 'done' ? 'Reopen' : 'Mark done' },
         { name: 'delete', label: 'Delete' },
       ]}

@@ -45,7 +45,7 @@ export function LinkSection({ form, isSaving }: LinkSectionProps): ReactElement 
   const { items } = useStoredData();
   const url = form.productLink.details?.url;
   const duplicate = useMemo(() => url && findOpenDuplicate(items, url), [items, url]);
-  const offersRead = form.hasUnreadLink && form.errors.linkText === undefined;
+
   return (
     <>
       <LinkField
@@ -55,14 +55,7 @@ export function LinkSection({ form, isSaving }: LinkSectionProps): ReactElement 
         selectTextOnFocus
         onChangeText={form.changeLinkText}
         onSubmitEditing={form.hasUnreadLink ? form.readLink : undefined}
-        accessory={
-          <Button
-            label={offersRead ? 'Read' : 'Paste'}
-            variant="tinted"
-            isSmall
-            onPress={offersRead ? form.readLink : form.pasteLink}
-          />
-        }
+        accessory={<Button label="Paste" variant="tinted" isSmall onPress={form.pasteLink} />}
       />
       <ReadStatusBanner {...form.productLink} />
       {duplicate && !isSaving && (
