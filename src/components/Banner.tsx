@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, size, spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useTheme';
+import { useColors, useIsMinimalLayout } from '@/theme/useTheme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -33,14 +33,23 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { background, accent } = TONES[tone];
   const backgroundColor = useColors()[background];
+  const isStacked = useIsMinimalLayout();
   useAnnouncement(message);
   return (
-    <View style={[styles.banner, { backgroundColor }, action && styles.withAction]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor },
+        action && (isStacked ? styles.stacked : styles.withAction),
+      ]}
+    >
       {isBusy ? <Spinner /> : <Icon name={icon} size={20} color={accent} />}
       <Text variant="captionMedium" style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} variant="text" isSmall />}
+      {action && (
+        <Button {...action} variant="text" isSmall style={isStacked && styles.stackedAction} />
+      )}
     </View>
   );
 }
@@ -54,6 +63,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.field,
   },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%', alignItems: 'flex-end' },
   withAction: { paddingRight: spacing.xs },
   message: { flex: 1, paddingVertical: 10 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
+import { useIsMinimalLayout } from '@/theme/useTheme';
 
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -20,9 +21,11 @@ interface RowContentProps {
 }
 
 function RowContent({ icon, title, subtitle, accessory }: RowContentProps): ReactElement {
+  const isMinimalLayout = useIsMinimalLayout();
+  const leading = typeof icon === 'string' ? <IconBadge icon={icon} /> : icon;
   return (
     <View style={styles.row}>
-      {typeof icon === 'string' ? <IconBadge icon={icon} /> : icon}
+      {!isMinimalLayout && leading}
       <View style={styles.text}>
         <Text variant="bodyMedium">{title}</Text>
         {subtitle !== undefined && (

@@ -14,6 +14,11 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+/** Makes the last space non-breaking, so that a date such as "Jan 20" wraps as a whole. */
+export function joinLastWord(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00a0');
+}
+
 /** Formats a count with its English noun: "1 day", "2 days". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -16,9 +17,12 @@ import { useStoredData } from '@/features/storage/useStoredData';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/services/ClockProvider';
 import { spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useTheme';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { reason } = route.params;
+  const insets = useSafeAreaInsets();
+  const colors = useColors();
   const { items, entitlement } = useStoredData();
   const missedSlotsNote = describeMissedSlots(items, useToday());
   const isFocused = useIsFocused();
@@ -55,6 +59,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   return (
     <View style={styles.fill}>
       <LightStatusBar />
+      <View style={{ height: insets.top, backgroundColor: colors.summary }} />
       <ScrollView bounces={false}>
         <PaywallHero reason={reason} />
         <View style={styles.content}>

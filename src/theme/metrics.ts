@@ -10,3 +10,5 @@ export const PRESSED_OPACITY = 0.7;
 
 /** Below this window width, side-by-side layouts stack or shrink. */
 export const COMPACT_WIDTH = 350;
+/** Below this text width, which only large text reaches, rows drop their thumbnails and icons. */
+export const MINIMAL_WIDTH = 280;

@@ -1,7 +1,7 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
-import { COMPACT_WIDTH } from './metrics';
+import { COMPACT_WIDTH, MINIMAL_WIDTH } from './metrics';
 
 export function useIsDark(): boolean {
   return useColorScheme() === 'dark';
@@ -12,7 +12,7 @@ export function useColors(): Colors {
 }
 
 /** The window width divided by the system text scale: how much room the window has for text. */
-export function useTextWidth(): number {
+function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }
@@ -20,6 +20,11 @@ export function useTextWidth(): number {
 /** True on a narrow phone, or when large text leaves as little room as on one. */
 export function useIsCompact(): boolean {
   return useTextWidth() < COMPACT_WIDTH;
+}
+
+/** True when large text leaves so little room that decoration gives way to it. */
+export function useIsMinimalLayout(): boolean {
+  return useTextWidth() < MINIMAL_WIDTH;
 }
 
 /** Builds both themes' style sheets once, and returns the hook that selects one. */

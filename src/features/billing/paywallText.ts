@@ -12,7 +12,7 @@ export const PAYWALL_TEXT: Record<PaywallReason, { heading: string; explanation:
   },
   exports: {
     heading: 'Take your list anywhere',
-    explanation: 'Export to PDF, a spreadsheet or your calendar.',
+    explanation: 'As a PDF, spreadsheet or calendar.',
   },
   reminderDays: {
     heading: 'Get reminded your way',

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -55,7 +54,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
   const openItems = useStoredData().items.filter((item) => item.status === 'open');
   const { heading, explanation } = PAYWALL_TEXT[reason];
   const tileSize = isCompact ? 48 : 72;
-  const paddingTop = useSafeAreaInsets().top + (isCompact ? spacing.md : 44);
+  const paddingTop = isCompact ? spacing.md : 44;
   return (
     <View style={[styles.hero, { paddingTop }]}>
       <View aria-hidden style={styles.tiles}>
@@ -72,7 +71,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
         {heading}
       </Text>
       <Text color="onSummaryMuted" isCentered>
-        {`${explanation}\nPay once for Keepby Pro. No subscription.`}
+        {`${explanation}\nPay once for Keepby Pro. No\u00a0subscription.`}
       </Text>
     </View>
   );

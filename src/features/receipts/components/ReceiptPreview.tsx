@@ -55,8 +55,8 @@ export function ReceiptPreview({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', borderRadius: radius.panel, backgroundColor: colors.border },
-  backdrop: { position: 'absolute', top: -60, right: -60, bottom: -60, left: -60 },
+  frame: { overflow: 'hidden', borderRadius: radius.panel, backgroundColor: colors.viewer },
+  backdrop: { position: 'absolute', top: -60, right: -60, bottom: -60, left: -60, opacity: 0.55 },
   photo: { flex: 1 },
   retake: { position: 'absolute', right: spacing.md, bottom: 6 },
 }));

@@ -5,6 +5,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import { formatNearbyDate } from '@/lib/formatDate';
+import { joinLastWord } from '@/lib/text';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
 import { radius, spacing } from '@/theme/metrics';
@@ -67,7 +68,7 @@ export function CountdownPanel({ item, reminderLine }: CountdownPanelProps): Rea
         <Text variant="sectionLabel" color={labelColor}>
           {label}
         </Text>
-        <Text variant="heading">{heading}</Text>
+        <Text variant="heading">{joinLastWord(heading)}</Text>
         <Text variant="caption" color="textMuted">
           {note}
         </Text>

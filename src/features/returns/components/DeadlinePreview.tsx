@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import type { CalendarDate } from '@/lib/calendarDate';
+import { joinLastWord } from '@/lib/text';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale } from '@/services/ServicesContext';
 import { radius, spacing } from '@/theme/metrics';
@@ -29,6 +30,7 @@ export function DeadlinePreview({
 }: DeadlinePreviewProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const locale = useLocale();
   const deadline = getDeadline(purchaseDate, windowDays);
   const urgency = getUrgency(deadline, today);
   return (
@@ -39,7 +41,7 @@ export function DeadlinePreview({
         <CountdownRing daysLeft={getDaysLeft(deadline, today)} windowDays={windowDays} />
       )}
       <View style={styles.text}>
-        <Text variant="title">{describeDeadline(deadline, today, useLocale())}</Text>
+        <Text variant="title">{joinLastWord(describeDeadline(deadline, today, locale))}</Text>
         {urgency === 'missed' && (
           <Text variant="captionMedium" color="danger">
             This deadline has passed, so the return will show as Missed.

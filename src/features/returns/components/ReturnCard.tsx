@@ -8,10 +8,11 @@ import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import { formatNearbyDate } from '@/lib/formatDate';
+import { joinLastWord } from '@/lib/text';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
 import { PRESSED_OPACITY, radius, size, spacing } from '@/theme/metrics';
-import { createThemedStyles, useIsCompact, useTextWidth } from '@/theme/useTheme';
+import { createThemedStyles, useIsCompact, useIsMinimalLayout } from '@/theme/useTheme';
 
 import { getDaysLeft, getUrgency } from '../deadline';
 import {
@@ -23,9 +24,6 @@ import {
 } from '../describeReturn';
 import { CountdownRing } from './CountdownRing';
 import { ReturnThumbnail } from './Thumbnail';
-
-/** With very large text, the words need the thumbnail's space. */
-const MIN_WIDTH_FOR_THUMBNAIL = 280;
 
 interface ReturnCardProps {
   item: ReturnItem;
@@ -42,7 +40,7 @@ export function ReturnCard({
 }: ReturnCardProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const hasRoomForThumbnail = useTextWidth() >= MIN_WIDTH_FOR_THUMBNAIL;
+  const isMinimalLayout = useIsMinimalLayout();
   const { clock } = useServices();
   const locale = useLocale();
   const today = useToday();
@@ -91,7 +89,7 @@ export function ReturnCard({
         <View
           style={[styles.content, isCompact && styles.compactContent, pressed && styles.pressed]}
         >
-          {hasRoomForThumbnail && (
+          {!isMinimalLayout && (
             <View style={group === 'missed' && styles.fadedThumbnail}>
               <ReturnThumbnail item={item} size={isCompact ? size.touchTarget : size.thumbnail} />
             </View>
@@ -125,7 +123,7 @@ export function ReturnCard({
               variant={group === 'urgent' ? 'captionStrong' : 'caption'}
               color={group === 'urgent' ? 'urgentText' : 'textMuted'}
             >
-              {dateText}
+              {joinLastWord(dateText)}
             </Text>
           </View>
           {group === 'done' && <IconBadge icon="check" />}
