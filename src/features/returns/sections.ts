@@ -11,15 +11,17 @@ export interface ReturnSection {
 
 /** Earliest deadline first; equal deadlines in order of creation. */
 export function sortByDeadline(items: readonly ReturnItem[]): ReturnItem[] {
-  return items
-    .map((item) => ({
-      item,
-      deadlineTime: Date.parse(item.deadline),
-      createdTime: Date.parse(item.createdAt),
-    }))
-    .sort(
-      (first, second) =>
-        first.deadlineTime - second.deadlineTime || first.createdTime - second.createdTime,
+  // Deadlines repeat, so sorting each deadline's items separately takes far fewer comparisons.
+  const entriesByDeadline = new Map<CalendarDate, { item: ReturnItem; createdTime: number }[]>();
+  for (const item of items) {
+    const entries = entriesByDeadline.get(item.deadline) ?? [];
+    entries.push({ item, createdTime: Date.parse(item.createdAt) });
+    entriesByDeadline.set(item.deadline, entries);
+  }
+  return Array.from(entriesByDeadline)
+    .sort((first, second) => compareStrings(first[0], second[0]))
+    .flatMap(([, entries]) =>
+      entries.sort((first, second) => first.createdTime - second.createdTime),
     )
     .map(({ item }) => item);
 }
