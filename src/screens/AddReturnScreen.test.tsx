@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { STORE_PRESETS } from '@/features/stores/storePresets';
 
@@ -246,6 +246,15 @@ describe('saving', () => {
     fireEvent.press(saveButton);
     await flushTasks();
     expect(await readItems(services)).toHaveLength(1);
+  });
+
+  test('a second tap that lands on Detail does not mark the item done', async () => {
+    const services = await startApp();
+    await fillManualReturn('Lamp');
+    fireEvent.press(getControl('Save return'));
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    await pressButtons('Mark done');
+    expect(await readItems(services)).toMatchObject([{ status: 'open' }]);
   });
 
   test('asks for the notification permission at the first save only', async () => {
