@@ -20,7 +20,7 @@ export function createSampleReceipt(date: CalendarDate): { photoUri: string; tex
   const bars = BAR_WIDTHS.map(
     (width, index) => `<rect x="${232 + index * 13}" y="430" width="${width * 2.4}" height="64"/>`,
   );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" >
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="980" height="600" viewBox="-90 0 980 600">
     <rect x="-90" width="980" height="600" fill="#8d8578"/>
     <g transform="rotate(-2 400 300)" font-family="monospace" text-anchor="middle" fill="#2a2a2a">
       <rect x="190" y="56" width="420" height="484" fill="#fff"/>${textElements.join('')}${bars.join('')}

@@ -9,7 +9,7 @@ interface RepeatTapGuardProps {
   children: ReactNode;
 }
 
-/** Briefly ignores touches, so that a double tap on the previous button does not press this one. */
+/** Briefly lets touches pass through, so that a tap aimed at another button does not land here. */
 export function RepeatTapGuard({ trigger, children }: RepeatTapGuardProps): ReactElement {
   const [settledTrigger, setSettledTrigger] = useState<string | null>(null);
   useEffect(() => {
@@ -20,6 +20,10 @@ export function RepeatTapGuard({ trigger, children }: RepeatTapGuardProps): Reac
     };
   }, [trigger]);
   return (
-    <View style={{ pointerEvents: settledTrigger === trigger ? 'auto' : 'none' }}>{children}</View>
+    <View
+      style={{ alignSelf: 'stretch', pointerEvents: settledTrigger === trigger ? 'auto' : 'none' }}
+    >
+      {children}
+    </View>
   );
 }

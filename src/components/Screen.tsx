@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+
+import { hideToast } from './Toast';
 
 /** Keeps a focused field and the line below it clear of the footer that rides on the keyboard. */
 const FOCUSED_FIELD_CLEARANCE = size.control * 2 + spacing.xxl;
@@ -43,6 +45,8 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
+  // A toast from the previous screen would cover the upper button of a two-button footer.
+  useEffect(() => hideToast(), []);
   return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
 }
 

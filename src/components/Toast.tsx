@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import type { LabeledAction } from './Banner';
 import { Icon, type IconName } from './Icon';
+import { RepeatTapGuard } from './RepeatTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
 export function showErrorToast(message: string): void {
   showToast({ message, icon: 'alert-circle' });
 }
@@ -33,29 +38,32 @@ export function showErrorToast(message: string): void {
 function ToastBody({ isVisible, hide, props }: ToastConfigParams<ToastContent>): ReactElement {
   const styles = useStyles();
   const { message, icon = 'check-circle', action } = props;
+  // The toast slides across the footer's button on its way in and out.
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, !isVisible && styles.hidden]}>
-      <Icon name={icon} size={20} color="onToast" />
-      <Text color="onToast" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          role="button"
-          label={action.label}
-          disabled={!isVisible}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <Text variant="bodyStrong" color="toastAction">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    <RepeatTapGuard trigger={`${isVisible} ${message}`}>
+      <View aria-hidden={!isVisible} style={styles.toast}>
+        <Icon name={icon} size={20} color="onToast" />
+        <Text color="onToast" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            role="button"
+            label={action.label}
+            disabled={!isVisible}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="bodyStrong" color="toastAction">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </RepeatTapGuard>
   );
 }
 
@@ -78,7 +86,6 @@ export function ToastHost(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    alignSelf: 'stretch',
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  hidden: { pointerEvents: 'none' },
+
   message: { flex: 1, paddingVertical: spacing.md },
   action: { alignItems: 'flex-end' },
 }));

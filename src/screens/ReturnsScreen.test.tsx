@@ -119,6 +119,13 @@ describe('actions', () => {
     expect((await readItems(services))[0]!.status).toBe('done');
   });
 
+  test('opening Add dismisses the Undo toast', async () => {
+    await renderApp(createSeededServices({ items: [createKettle()] }));
+    await runCardAction('Kettle', 'toggleStatus');
+    await pressButtons('Add a return');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('announces the result to a screen reader', async () => {
     await renderApp(createSeededServices({ items: [createKettle()] }));
     await runCardAction('Kettle', 'toggleStatus');
