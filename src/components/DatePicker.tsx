@@ -4,6 +4,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { addCalendarDays, type CalendarDate } from '@/lib/calendarDate';
 import { formatDate } from '@/lib/formatDate';
+import { getRegion } from '@/lib/locale';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale } from '@/services/ServicesContext';
 import { radius, spacing } from '@/theme/metrics';
@@ -13,13 +14,13 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SUNDAY_FIRST_REGION_PATTERN = /-(US|CA|MX|BR|JP|KR|IN|IL|PH|ZA|HK|TW|SG)\b/;
+const SUNDAY_FIRST_REGIONS = new Set('US CA MX BR JP KR IN IL PH ZA HK TW SG'.split(' '));
 const ANY_SUNDAY = '2023-01-01';
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function getFirstWeekday(locale: string): number {
-  return SUNDAY_FIRST_REGION_PATTERN.test(locale) ? 0 : 1;
+  return SUNDAY_FIRST_REGIONS.has(getRegion(locale)) ? 0 : 1;
 }
 
 interface MonthHeaderProps {

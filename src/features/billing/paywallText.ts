@@ -1,4 +1,4 @@
-import { getUrgency } from '@/features/returns/deadline';
+import { createUrgencyClassifier } from '@/features/returns/deadline';
 import { FREE_OPEN_ITEM_LIMIT } from '@/features/returns/freeLimit';
 import type { ReturnItem } from '@/features/storage/returnItemSchema';
 import type { CalendarDate } from '@/lib/calendarDate';
@@ -26,8 +26,9 @@ export function describeMissedSlots(
   items: readonly ReturnItem[],
   today: CalendarDate,
 ): string | null {
+  const classifyDeadline = createUrgencyClassifier(today);
   const missedCount = items.filter(
-    (item) => item.status === 'open' && getUrgency(item.deadline, today) === 'missed',
+    (item) => item.status === 'open' && classifyDeadline(item.deadline) === 'missed',
   ).length;
   if (missedCount === 0) return null;
   return missedCount === 1

@@ -1,6 +1,6 @@
 import { collapseWhitespace, truncateText } from '@/lib/text';
 
-const MAX_TITLE_LENGTH = 200;
+export const MAX_TITLE_LENGTH = 200;
 const MAX_SCANNED_LENGTH = 2_000;
 /** Control characters, lone surrogates and U+FFFD, which a wrong charset produces. */
 const INVALID_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\ufffd]/gu;

@@ -1,5 +1,6 @@
+import { collapseWhitespace } from '@/lib/text';
+
 const LINE_BREAK = /[\r\n\u2028\u2029]+/;
-const WHITESPACE = /\s+/g;
 const ACCENTED_LETTER = /[\u00c0-\u024f]/g;
 const COMBINING_ACCENT = /[\u0300-\u036f]/g;
 const DASH = /[\u2010-\u2015\u2212]/g;
@@ -12,7 +13,7 @@ export function normalizeReceiptText(text: string): string {
     .replace(COMBINING_ACCENT, '')
     .replace(DASH, '-')
     .split(LINE_BREAK)
-    .map((line) => line.replace(WHITESPACE, ' ').trim())
+    .map(collapseWhitespace)
     .filter((line) => line !== '')
     .join('\n');
 }

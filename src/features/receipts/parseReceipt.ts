@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/calendarDate';
+import { getRegion } from '@/lib/locale';
 import type { StorePreset } from '@/services/storePreset';
 
 import { findPurchaseDate } from './findPurchaseDate';
@@ -18,13 +19,12 @@ export interface ParseReceiptOptions {
   presets: readonly StorePreset[];
 }
 
-const LOCALE_REGION = /[-_]([a-z]{2})(?:[-_]|$)/i;
 const ENGLISH_LANGUAGE = /^en\b/i;
 
 /** Returns the ISO 3166-1 code of `locale`: US for English without one, otherwise ''. */
-function getRegion(locale: string): string {
+function getReceiptRegion(locale: string): string {
   const defaultRegion = ENGLISH_LANGUAGE.test(locale) ? 'US' : '';
-  return LOCALE_REGION.exec(locale)?.[1]?.toUpperCase() ?? defaultRegion;
+  return getRegion(locale) || defaultRegion;
 }
 
 /** Suggests a store and a purchase date for recognized text whose lines run top to bottom. */
@@ -32,7 +32,7 @@ export function parseReceipt(
   rawText: string,
   { today, locale, presets }: ParseReceiptOptions,
 ): OcrSuggestion {
-  const region = getRegion(locale);
+  const region = getReceiptRegion(locale);
   return {
     storeName: findReceiptStore(rawText, presets, region)?.name ?? null,
     purchaseDate: findPurchaseDate(rawText, today, region),

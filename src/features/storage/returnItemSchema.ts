@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_TITLE_LENGTH } from '@/features/productPage/normalizeTitle';
 import { MAX_URL_LENGTH } from '@/features/productPage/parseRequestableUrl';
 import { MAX_PRICE } from '@/lib/money';
 import { countCodePoints } from '@/lib/text';
 
-export const MAX_TITLE_LENGTH = 200;
 export const MAX_STORE_NAME_LENGTH = 253;
 
 export const MAX_WINDOW_DAYS = 365;

@@ -1,3 +1,4 @@
+import { getRegion } from '@/lib/locale';
 import type { StorePreset } from '@/services/storePreset';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -37,7 +38,7 @@ function getMatchRank(preset: StorePreset, normalizedQuery: string): number | nu
 
 /** Returns `presets` with those of the country of `locale` first, otherwise in table order. */
 function sortByCountry(presets: readonly StorePreset[], locale: string): StorePreset[] {
-  const country = /[-_]([a-z]{2})(?:[-_]|$)/i.exec(locale)?.[1]?.toUpperCase() ?? '';
+  const country = getRegion(locale);
   return [
     ...presets.filter((preset) => preset.countries?.includes(country)),
     ...presets.filter((preset) => !preset.countries?.includes(country)),

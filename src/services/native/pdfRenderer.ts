@@ -1,5 +1,6 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 
+import { getRegion } from '@/lib/locale';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { Localization } from '@/services/device';
 import type { PdfRenderer } from '@/services/files';
@@ -23,7 +24,7 @@ const LETTER_REGIONS = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split
 const RENDER_TIMEOUT_MS = 35_000;
 
 function getPageSize(locale: string): { width: number; height: number } {
-  return locale.split('-').some((subtag) => LETTER_REGIONS.has(subtag)) ? LETTER_SIZE : A4_SIZE;
+  return LETTER_REGIONS.has(getRegion(locale)) ? LETTER_SIZE : A4_SIZE;
 }
 
 export function createPdfRenderer(localization: Localization): PdfRenderer {

@@ -1,7 +1,7 @@
+import { MAX_TITLE_LENGTH } from '@/features/productPage/normalizeTitle';
 import { parseProductLink } from '@/features/productPage/parseProductLink';
 import {
   MAX_STORE_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
   MAX_WINDOW_DAYS,
   titleSchema,
   windowDaysSchema,

@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 
 import { parseProductLink } from '@/features/productPage/parseProductLink';
 import { useActionMutation } from '@/features/storage/useActionMutation';
-
 import { countInsertedCharacters } from '@/lib/text';
 import { useToday } from '@/services/ClockProvider';
 import { useLocale, useServices } from '@/services/ServicesContext';
